@@ -1,0 +1,23 @@
+const preset = require('jest-expo/jest-preset');
+
+const esmPackages = [
+  '@gorhom/portal',
+  '@shopify/flash-list',
+  'fast-check',
+  'lucide-react-native',
+  'nanoid',
+  'pure-rand',
+  'react-error-boundary',
+].join('|');
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFiles: ['<rootDir>/test/setup/nativeLibraries.js', '<rootDir>/test/setup/hermes.js'],
+  testTimeout: 120_000,
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(.pnpm|', `(.pnpm|${esmPackages}|`),
+  ),
+};

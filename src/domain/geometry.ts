@@ -1,0 +1,36 @@
+/** Pixels, or points for a PDF page. */
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Fractions of the upright image from 0 to 1, with the origin at the top left. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Fractions of the upright image from 0 to 1, with the origin at the top left. */
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface Corners {
+  topLeft: Point;
+  topRight: Point;
+  bottomRight: Point;
+  bottomLeft: Point;
+}
+
+/** A line of text, or a fragment of one. */
+export interface TextBlock extends Box {
+  text: string;
+}
+
+/** One byte per pixel in row-major order; 0 is black. */
+export interface GrayscaleImage extends Size {
+  pixels: Uint8Array;
+}

@@ -1,0 +1,13 @@
+// Removes the APIs that Hermes lacks, so that a test fails where the phone would.
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+delete Intl.DisplayNames;
+delete Intl.ListFormat;
+delete Intl.Segmenter;
+delete Intl.Locale;
+delete Intl.NumberFormat.prototype.formatToParts;
+delete Array.prototype.toSorted;
+delete Array.fromAsync;
+delete Set.prototype.union;
+delete Set.prototype.intersection;
+delete Set.prototype.difference;
