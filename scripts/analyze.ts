@@ -1,0 +1,25 @@
+// Analyzes JSON Lines from standard input. docs/recognition.md describes both formats.
+import { createInterface } from 'node:readline';
+
+import { analyzeDocument } from '../src/analysis/analyzeDocument';
+import type { AnalysisInput, AnalysisResult } from '../src/analysis/types';
+import { toDecimalString } from '../src/domain/money';
+
+function formatResult({ type, slips, suggestions }: AnalysisResult): string {
+  const { amount, notice, ...otherSuggestions } = suggestions;
+  const values = Object.entries(otherSuggestions).map(
+    ([field, suggestion]) => [field, suggestion?.value] as const,
+  );
+  return JSON.stringify({
+    type,
+    isQrBill: slips.length > 0,
+    ...Object.fromEntries(values),
+    amount: amount && toDecimalString(amount.value),
+    noticeValue: notice?.value.value,
+    noticeUnit: notice?.value.unit,
+  });
+}
+
+createInterface({ input: process.stdin }).on('line', (line) => {
+  if (line !== '') console.log(formatResult(analyzeDocument(JSON.parse(line) as AnalysisInput)));
+});
