@@ -1,0 +1,70 @@
+import type { GrayscaleImage } from '../../domain/geometry';
+import type { Vector } from './plane';
+
+export interface EdgePoint extends Vector {
+  /** The direction towards the brighter side, in whole degrees from 0 to 359. */
+  angle: number;
+  /** The difference between the two sides in gray levels. */
+  contrast: number;
+}
+
+/** Low enough for white paper on a light table, and above the noise of a downscaled photo. */
+const MIN_CONTRAST = 3;
+
+/** The sum of the weights on one side of the Sobel kernel. */
+const SOBEL_GAIN = 4;
+
+/** The pixels where the Sobel gradient has a maximum across the edge. */
+export function findEdgePoints(image: GrayscaleImage): EdgePoint[] {
+  const { width } = image;
+  const { gradientsX, gradientsY } = calculateGradients(image);
+  const minSquaredMagnitude = (MIN_CONTRAST * SOBEL_GAIN) ** 2;
+  const points: EdgePoint[] = [];
+  for (let index = 0; index < gradientsX.length; index++) {
+    const gradientX = gradientsX[index] ?? 0;
+    const gradientY = gradientsY[index] ?? 0;
+    const squaredMagnitude = gradientX * gradientX + gradientY * gradientY;
+    if (squaredMagnitude < minSquaredMagnitude) continue;
+    const isEdge =
+      gradientX * gradientX > gradientY * gradientY
+        ? isExtremum(gradientsX, index, 1)
+        : isExtremum(gradientsY, index, width);
+    if (!isEdge) continue;
+    points.push({
+      x: (index % width) + 0.5,
+      y: Math.floor(index / width) + 0.5,
+      angle: Math.round((Math.atan2(gradientY, gradientX) * 180) / Math.PI + 360) % 360,
+      contrast: Math.sqrt(squaredMagnitude) / SOBEL_GAIN,
+    });
+  }
+  return points;
+}
+
+function calculateGradients({ width, height, pixels }: GrayscaleImage): {
+  gradientsX: Int16Array;
+  gradientsY: Int16Array;
+} {
+  const gradientsX = new Int16Array(pixels.length);
+  const gradientsY = new Int16Array(pixels.length);
+  for (let y = 1; y < height - 1; y++) {
+    for (let x = 1; x < width - 1; x++) {
+      const index = y * width + x;
+      const above = index - width;
+      const below = index + width;
+      const horizontal = (pixels[index + 1] ?? 0) - (pixels[index - 1] ?? 0);
+      const vertical = (pixels[below] ?? 0) - (pixels[above] ?? 0);
+      const diagonal = (pixels[below + 1] ?? 0) - (pixels[above - 1] ?? 0);
+      const antidiagonal = (pixels[above + 1] ?? 0) - (pixels[below - 1] ?? 0);
+      gradientsX[index] = 2 * horizontal + diagonal + antidiagonal;
+      gradientsY[index] = 2 * vertical + diagonal - antidiagonal;
+    }
+  }
+  return { gradientsX, gradientsY };
+}
+
+function isExtremum(gradients: Int16Array, index: number, stride: number): boolean {
+  const value = gradients[index] ?? 0;
+  const previous = gradients[index - stride] ?? 0;
+  const next = gradients[index + stride] ?? 0;
+  return value > 0 ? value >= previous && value > next : value <= previous && value < next;
+}
