@@ -52,6 +52,25 @@ export function detectReferenceType(reference: string): ReferenceType | null {
   return /^\d{26,28}$/.test(reference) ? 'QRR' : null;
 }
 
+/** A structured reference loses its spacing. Free text, such as an invoice number, stays as typed. */
+export function normalizeReference(text: string): string {
+  const code = normalizePaymentCode(text);
+  return detectReferenceType(code) === null ? text : code;
+}
+
+export function findReferenceError(
+  reference: string,
+  iban: string | null,
+): 'qrReferenceInvalid' | 'creditorReferenceInvalid' | null {
+  const referenceType = detectReferenceType(reference);
+  const isForeignAccount = iban !== null && !/^(CH|LI)/.test(iban);
+  if ((referenceType === 'QRR' && !isForeignAccount) || (iban !== null && isQrIban(iban))) {
+    return isValidQrReference(reference) ? null : 'qrReferenceInvalid';
+  }
+  if (referenceType !== 'SCOR') return null;
+  return isValidCreditorReference(reference) ? null : 'creditorReferenceInvalid';
+}
+
 export function formatIban(iban: string): string {
   return iban.replace(/.{4}(?!$)/g, '$& ');
 }

@@ -1,0 +1,141 @@
+import { addDays, addMonths, MAX_DATE, type IsoDate, type Timestamp } from './dates';
+import type { Bill, DocumentStatus, PaymentDetails } from './document';
+import { selectRepeatingOffsets } from './reminderOffsets';
+import { SUMMARY_DAY_COUNT } from './upcoming';
+
+export const INTERVAL_MONTHS = [1, 3, 6, 12] as const;
+export type IntervalMonths = (typeof INTERVAL_MONTHS)[number];
+
+/** The values that a series gives to each new period. */
+export interface BillTemplate extends PaymentDetails {
+  title: string;
+  issuer: string | null;
+  notes: string | null;
+  reminderOffsets: number[];
+  usesDefaultOffsets: boolean;
+}
+
+/** A recurring bill. Each period is a bill of its own. */
+export interface BillSeries extends BillTemplate {
+  /** The id of the bill that started the series, which is period 0. */
+  id: string;
+  intervalMonths: IntervalMonths;
+  /** The due date of period `anchorIndex`, from which later due dates count. */
+  anchorDate: IsoDate;
+  anchorIndex: number;
+  /** The period at which the series was last changed. Only later periods are generated. */
+  templateIndex: number;
+  /** No period is due after this day. */
+  endDate: IsoDate | null;
+  /** The day on which the series was created. Periods due before it are not generated. */
+  trackedSince: IsoDate;
+  reusesPaymentSlip: boolean;
+  isPaidAutomatically: boolean;
+  deletedPeriodIndexes: number[];
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+export interface ScheduledPeriod {
+  periodIndex: number;
+  dueDate: IsoDate;
+}
+
+export interface StoredPeriod extends ScheduledPeriod {
+  status: DocumentStatus;
+  isGenerated: boolean;
+}
+
+/** Deterministic, so that Undo and Merge never create a period twice. */
+export function getPeriodId(seriesId: string, periodIndex: number): string {
+  return periodIndex === 0 ? seriesId : `${seriesId}_${periodIndex}`;
+}
+
+export function getPeriodDueDate(series: BillSeries, periodIndex: number): IsoDate {
+  return addMonths(series.anchorDate, (periodIndex - series.anchorIndex) * series.intervalMonths);
+}
+
+/** The periods after `afterIndex` that the user has not deleted, up to the end of the series. */
+export function* generatePeriods(
+  series: BillSeries,
+  afterIndex: number,
+): Generator<ScheduledPeriod> {
+  for (let periodIndex = afterIndex + 1; ; periodIndex++) {
+    const dueDate = getPeriodDueDate(series, periodIndex);
+    if (dueDate > (series.endDate ?? MAX_DATE)) return;
+    if (!series.deletedPeriodIndexes.includes(periodIndex)) yield { periodIndex, dueDate };
+  }
+}
+
+/**
+ * The generated periods that exist on `today`: all that are due, in the summary or about to remind,
+ * and at least one that is still ahead.
+ */
+export function listExpectedPeriods(
+  series: BillSeries,
+  storedPeriods: readonly StoredPeriod[],
+  today: IsoDate,
+): ScheduledPeriod[] {
+  const offsets = selectRepeatingOffsets(series.reminderOffsets, series.intervalMonths);
+  const horizon = addDays(today, Math.max(SUMMARY_DAY_COUNT, ...offsets));
+  const fixedPeriods = storedPeriods.filter((period) => !isManagedPeriod(series, period));
+  const fixedIndexes = new Set(fixedPeriods.map(({ periodIndex }) => periodIndex));
+  let hasPeriodAhead = fixedPeriods.some(
+    ({ status, dueDate }) => status === 'active' && dueDate > today,
+  );
+
+  const expectedPeriods: ScheduledPeriod[] = [];
+  for (const period of generatePeriods(series, series.templateIndex)) {
+    if (hasPeriodAhead && period.dueDate > horizon) break;
+    // A `trackedSince` after `today` comes from a wrong clock and must not hide any period.
+    const isBeforeCreation = period.dueDate < series.trackedSince && series.trackedSince <= today;
+    if (isBeforeCreation || fixedIndexes.has(period.periodIndex)) continue;
+    expectedPeriods.push(period);
+    hasPeriodAhead ||= period.dueDate > today;
+  }
+  return expectedPeriods;
+}
+
+/** True for a period that the series may rewrite or remove. */
+export function isManagedPeriod(series: BillSeries, period: StoredPeriod): boolean {
+  return period.isGenerated && period.periodIndex > series.templateIndex;
+}
+
+export function createPeriodBill(series: BillSeries, period: ScheduledPeriod): Bill {
+  const paymentSlip = series.reusesPaymentSlip ? series : null;
+  return {
+    id: getPeriodId(series.id, period.periodIndex),
+    type: 'bill',
+    title: series.title,
+    issuer: series.issuer,
+    docDate: null,
+    notes: series.notes,
+    status: 'active',
+    typeSuggested: null,
+    typeConfidence: null,
+    source: 'manual',
+    createdAt: series.createdAt,
+    // The oldest possible value, so that any user action on another phone wins a merge.
+    updatedAt: series.createdAt,
+    reminderOffsets: series.reminderOffsets,
+    usesDefaultOffsets: series.usesDefaultOffsets,
+    closedDate: null,
+    isExpirySuspended: false,
+    details: {
+      amount: series.amount,
+      currency: series.currency,
+      dueDate: period.dueDate,
+      iban: series.iban,
+      creditorName: series.creditorName,
+      reference: paymentSlip?.reference ?? null,
+      referenceType: paymentSlip?.referenceType ?? null,
+      qrPayload: paymentSlip?.qrPayload ?? null,
+      fromQr: Boolean(paymentSlip?.qrPayload),
+      paidAt: null,
+      isPaidAutomatically: series.isPaidAutomatically,
+      seriesId: series.id,
+      periodIndex: period.periodIndex,
+      isGenerated: true,
+    },
+  };
+}

@@ -1,0 +1,69 @@
+const MAX_SEARCH_TERM_COUNT = 12;
+const EXCERPT_CONTEXT_LENGTH = 24;
+const EXCERPT_LENGTH = 120;
+
+/** Letters that Unicode does not decompose, and the apostrophe that phone keyboards insert. */
+const REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  œ: 'oe',
+  æ: 'ae',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  '’': "'",
+};
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Lower case without accents. SQLite's own case folding covers ASCII only. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036fßœæøłđ’]/g, (character) => REPLACEMENTS[character] ?? '');
+}
+
+/** A document matches when it contains every term. */
+export function parseSearchTerms(query: string): string[] {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
+}
+
+/** Splits `text` into the runs that match one of `terms` and the runs between them. */
+export function splitByMatches(text: string, terms: readonly string[]): TextSegment[] {
+  const characters = [...text];
+  const normalizedCharacters = characters.map(normalizeSearchText);
+  const normalizedText = normalizedCharacters.join('');
+  const isMatchAt = new Array<boolean>(normalizedText.length).fill(false);
+  for (const term of terms) {
+    let index = normalizedText.indexOf(term);
+    for (; index !== -1; index = normalizedText.indexOf(term, index + term.length)) {
+      isMatchAt.fill(true, index, index + term.length);
+    }
+  }
+
+  const segments: TextSegment[] = [];
+  let endOffset = 0;
+  characters.forEach((character, index) => {
+    endOffset += normalizedCharacters[index]?.length ?? 0;
+    const isMatch = isMatchAt[endOffset - 1] ?? false;
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.isMatch === isMatch) lastSegment.text += character;
+    else segments.push({ text: character, isMatch });
+  });
+  return segments;
+}
+
+/** The part of a line of `text` around the first occurrence of `term`, or null without one. */
+export function extractExcerpt(text: string, term: string): string | null {
+  for (const line of text.split('\n')) {
+    const matchIndex = normalizeSearchText(line).indexOf(term);
+    if (matchIndex === -1) continue;
+    const startIndex = line.lastIndexOf(' ', matchIndex - EXCERPT_CONTEXT_LENGTH) + 1;
+    const excerpt = line.slice(startIndex, matchIndex + EXCERPT_LENGTH).replace(/\s+/g, ' ');
+    return startIndex > 1 ? `…${excerpt}` : excerpt;
+  }
+  return null;
+}
