@@ -154,19 +154,46 @@ CREATE TABLE `ocr_results` (
 	FOREIGN KEY (`documentId`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `notification_submissions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`fireDate` text NOT NULL,
+	`fireTime` text NOT NULL,
+	`fireAt` text NOT NULL,
+	`documentIds` text NOT NULL,
+	`contentKey` text
+);
+--> statement-breakpoint
+CREATE TABLE `plan_summary` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`reconciledDate` text NOT NULL,
+	`nextReminder` text
+);
+--> statement-breakpoint
 CREATE TABLE `reminders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`documentId` text NOT NULL,
 	`kind` text NOT NULL,
+	`purpose` text NOT NULL,
 	`targetDate` text NOT NULL,
 	`offsetDays` integer NOT NULL,
 	`fireAt` text NOT NULL,
 	`notificationId` text,
 	`state` text NOT NULL,
+	`seenAt` text,
 	FOREIGN KEY (`documentId`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE INDEX `reminders_document` ON `reminders` (`documentId`);--> statement-breakpoint
+CREATE INDEX `reminders_fire_time` ON `reminders` (`state`,`fireAt`);--> statement-breakpoint
+CREATE INDEX `reminders_unseen` ON `reminders` (`state`,`seenAt`,`fireAt`);--> statement-breakpoint
+CREATE TABLE `snoozes` (
+	`documentId` text NOT NULL,
+	`fireDate` text NOT NULL,
+	PRIMARY KEY(`documentId`, `fireDate`),
+	FOREIGN KEY (`documentId`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `snoozes_fire_date` ON `snoozes` (`fireDate`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`language` text NOT NULL,

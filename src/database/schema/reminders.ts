@@ -1,6 +1,7 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { TargetKind } from '../../domain/documentStatus';
+import type { ReminderPurpose, ReminderState } from '../../domain/reminders/reminder';
 import { documents } from './documents';
 
 export const reminders = sqliteTable(
@@ -11,11 +12,49 @@ export const reminders = sqliteTable(
       .notNull()
       .references(() => documents.id, { onDelete: 'cascade' }),
     kind: text().$type<TargetKind>().notNull(),
+    purpose: text().$type<ReminderPurpose>().notNull(),
     targetDate: text().notNull(),
     offsetDays: integer().notNull(),
     fireAt: text().notNull(),
     notificationId: text(),
-    state: text({ enum: ['scheduled', 'fired', 'dismissed', 'cancelled'] }).notNull(),
+    state: text().$type<ReminderState>().notNull(),
+    /** When the user first left the app after `fireAt`. */
+    seenAt: text(),
   },
-  (table) => [index('reminders_document').on(table.documentId)],
+  (table) => [
+    index('reminders_document').on(table.documentId),
+    index('reminders_fire_time').on(table.state, table.fireAt),
+    index('reminders_unseen').on(table.state, table.seenAt, table.fireAt),
+  ],
 );
+
+export const snoozes = sqliteTable(
+  'snoozes',
+  {
+    documentId: text()
+      .notNull()
+      .references(() => documents.id, { onDelete: 'cascade' }),
+    fireDate: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.documentId, table.fireDate] }),
+    index('snoozes_fire_date').on(table.fireDate),
+  ],
+);
+
+/** `documentIds` has no foreign key: it can name periods that are not stored yet. */
+export const notificationSubmissions = sqliteTable('notification_submissions', {
+  id: text().primaryKey(),
+  fireDate: text().notNull(),
+  fireTime: text().notNull(),
+  fireAt: text().notNull(),
+  documentIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+  contentKey: text(),
+});
+
+/** Holds one row, which describes the latest plan. */
+export const planSummary = sqliteTable('plan_summary', {
+  id: integer().primaryKey(),
+  reconciledDate: text().notNull(),
+  nextReminder: text({ mode: 'json' }).$type<{ fireAt: string; title: string }>(),
+});

@@ -1,0 +1,128 @@
+import { and, eq, exists, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array/chunk';
+
+import type { Timestamp } from '../../domain/dates';
+import type { ReminderChanges, StoredReminder } from '../../domain/reminders/planReminderChanges';
+import type { Reminder } from '../../domain/reminders/reminder';
+import { isOneOf } from '../bulkStatements';
+import type { Session } from '../openDatabase';
+import { documents } from '../schema/documents';
+import { reminders } from '../schema/reminders';
+
+function hasDocument(condition: SQL | undefined): SQL {
+  return exists(
+    sql`(select 1 from ${documents} where ${and(eq(documents.id, reminders.documentId), condition)})`,
+  );
+}
+
+async function listIds(session: Session, condition: SQL | undefined): Promise<string[]> {
+  const rows = await session.select({ id: reminders.id }).from(reminders).where(condition);
+  return rows.map(({ id }) => id);
+}
+
+export function listScheduledReminders(session: Session): Promise<StoredReminder[]> {
+  return session
+    .select({
+      id: reminders.id,
+      fireAt: reminders.fireAt,
+      notificationId: reminders.notificationId,
+    })
+    .from(reminders)
+    .where(eq(reminders.state, 'scheduled'));
+}
+
+/** The rows of open documents that a wrong clock marked as `fired` before their time. */
+export function listPrematureIds(session: Session, now: Timestamp): Promise<string[]> {
+  return listIds(
+    session,
+    and(
+      eq(reminders.state, 'fired'),
+      gt(reminders.fireAt, now),
+      hasDocument(eq(documents.isOpen, true)),
+    ),
+  );
+}
+
+export async function markScheduled(session: Session, ids: readonly string[]): Promise<void> {
+  await session.update(reminders).set({ state: 'scheduled' }).where(isOneOf(reminders.id, ids));
+}
+
+/** Includes rows that came due while the app was open, which are still `scheduled`. */
+export function listUnseenIds(session: Session, now: Timestamp): Promise<string[]> {
+  return listIds(
+    session,
+    and(
+      inArray(reminders.state, ['scheduled', 'fired']),
+      isNull(reminders.seenAt),
+      lte(reminders.fireAt, now),
+    ),
+  );
+}
+
+export async function markSeen(
+  session: Session,
+  ids: readonly string[],
+  now: Timestamp,
+): Promise<void> {
+  await session.update(reminders).set({ seenAt: now }).where(isOneOf(reminders.id, ids));
+}
+
+/** Keeps `seenAt`, so that a clock that was set back does not make a reminder unseen again. */
+async function upsertReminders(session: Session, rows: Reminder[]): Promise<void> {
+  for (const batch of chunk(rows, 100)) {
+    await session
+      .insert(reminders)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: reminders.id,
+        set: {
+          fireAt: sql`excluded.fireAt`,
+          notificationId: sql`excluded.notificationId`,
+          state: sql`excluded.state`,
+        },
+      });
+  }
+}
+
+async function markFired(session: Session, ids: readonly string[], now: Timestamp): Promise<void> {
+  if (ids.length === 0) return;
+  // An offset that was already past when its document was created is skipped, not fired.
+  const wasCreatedLater = and(
+    gt(documents.createdAt, reminders.fireAt),
+    lte(documents.createdAt, now),
+  );
+  await session
+    .delete(reminders)
+    .where(and(isOneOf(reminders.id, ids), hasDocument(wasCreatedLater)));
+  await session
+    .update(reminders)
+    .set({
+      state: 'fired',
+      fireAt: sql`min(${reminders.fireAt}, ${now})`,
+      // A future `seenAt` comes from a wrong clock.
+      seenAt: sql`case when ${reminders.seenAt} <= ${now} then ${reminders.seenAt} end`,
+    })
+    .where(isOneOf(reminders.id, ids));
+}
+
+/** The rows of a closed document become `cancelled`. Those that an edit replaced are deleted. */
+async function cancelReminders(session: Session, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await session
+    .delete(reminders)
+    .where(and(isOneOf(reminders.id, ids), hasDocument(eq(documents.isOpen, true))));
+  await session
+    .update(reminders)
+    .set({ state: 'cancelled', notificationId: null })
+    .where(isOneOf(reminders.id, ids));
+}
+
+export async function applyReminderChanges(
+  session: Session,
+  changes: ReminderChanges,
+  now: Timestamp,
+): Promise<void> {
+  await upsertReminders(session, changes.scheduled.concat(changes.backfilled));
+  await markFired(session, changes.firedIds, now);
+  await cancelReminders(session, changes.obsoleteIds);
+}

@@ -1,0 +1,87 @@
+import type { IsoDate } from '../dates';
+import type { Occurrence } from './occurrences';
+import type { PlanInput, PlannedNotification } from './planNotifications';
+import type { Reminder } from './reminder';
+import { includesOccurrence } from './submissions';
+
+export type StoredReminder = Pick<Reminder, 'id' | 'fireAt' | 'notificationId'>;
+
+export interface ReminderChanges {
+  /** New rows, and rows with another `fireAt` or `notificationId`. */
+  scheduled: Reminder[];
+  /** Rows for a period that began, and reminded, while the app was closed. */
+  backfilled: Reminder[];
+  firedIds: string[];
+  obsoleteIds: string[];
+}
+
+interface ChangesInput extends Pick<PlanInput, 'currentOccurrences' | 'submissions' | 'timing'> {
+  notifications: readonly PlannedNotification[];
+  scheduledReminders: readonly StoredReminder[];
+  /** The day of the previous run. */
+  reconciledDate: IsoDate;
+}
+
+type Delivery = Pick<Reminder, 'fireAt' | 'notificationId'>;
+
+function getReminderId({ deadline, purpose, offsetDays }: Occurrence): string {
+  return `${deadline.documentId}:${deadline.kind}:${deadline.targetDate}:${purpose}:${offsetDays}`;
+}
+
+function createReminder(
+  occurrence: Occurrence,
+  delivery: Delivery,
+  state: Reminder['state'],
+): Reminder {
+  const { deadline, purpose, offsetDays } = occurrence;
+  const { documentId, kind, targetDate } = deadline;
+  const id = getReminderId(occurrence);
+  return { id, documentId, kind, purpose, targetDate, offsetDays, ...delivery, state };
+}
+
+/** The difference between the `scheduled` rows and the reminders that are still ahead. */
+export function planReminderChanges(input: ChangesInput): ReminderChanges {
+  const { currentOccurrences, submissions, timing, reconciledDate } = input;
+  const notificationsByDate = new Map(input.notifications.map((entry) => [entry.fireDate, entry]));
+  const unmatchedRows = new Map(input.scheduledReminders.map((row) => [row.id, row]));
+  const changes: ReminderChanges = { scheduled: [], backfilled: [], firedIds: [], obsoleteIds: [] };
+
+  function findFutureDelivery(occurrence: Occurrence): Delivery | null {
+    const { fireDate, deadline } = occurrence;
+    if (fireDate < timing.earliestFireDate) return null;
+    if (submissions.delivered.some((entry) => includesOccurrence(entry, occurrence))) return null;
+    const notification = notificationsByDate.get(fireDate);
+    const delivery = notification?.deadlines.some(
+      (entry) => entry.documentId === deadline.documentId,
+    )
+      ? { fireAt: notification.fireAt, notificationId: notification.id }
+      : { fireAt: timing.getFireAt(fireDate), notificationId: null };
+    return delivery.fireAt > timing.now ? delivery : null;
+  }
+
+  for (const occurrence of currentOccurrences) {
+    const id = getReminderId(occurrence);
+    const row = unmatchedRows.get(id);
+    unmatchedRows.delete(id);
+    const delivery = findFutureDelivery(occurrence);
+    if (delivery) {
+      if (row?.fireAt === delivery.fireAt && row.notificationId === delivery.notificationId)
+        continue;
+      changes.scheduled.push(createReminder(occurrence, delivery, 'scheduled'));
+    } else if (row) {
+      changes.firedIds.push(id);
+    } else if (occurrence.fireDate > reconciledDate && occurrence.fireDate <= timing.today) {
+      const fireAt = timing.getFireAt(occurrence.fireDate);
+      changes.backfilled.push(
+        createReminder(occurrence, { fireAt, notificationId: null }, 'fired'),
+      );
+      changes.firedIds.push(id);
+    }
+  }
+
+  for (const { id, fireAt } of unmatchedRows.values()) {
+    if (fireAt <= timing.now) changes.firedIds.push(id);
+    else changes.obsoleteIds.push(id);
+  }
+  return changes;
+}
