@@ -1,0 +1,3 @@
+import './checkAndroidProject';
+import './checkIosProject';
+import './checkLocalModules';
