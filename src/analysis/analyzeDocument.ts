@@ -1,43 +1,59 @@
 import { supportsQrBills } from '../domain/countries';
 import { MAX_TITLE_LENGTH } from '../domain/document';
+import { createPaymentSlips, type DecodedSlip } from './createPaymentSlips';
+import { type Classification, classifyDocument } from './fields/classifyDocument';
 import { parseQrBill } from './qrBill/parseQrBill';
-import type { AnalysisInput, AnalysisResult, QrBill, Suggestion, Suggestions } from './types';
+import { createTextSuggestion, suggestFromText } from './suggestFromText';
+import { detectLanguage } from './text/detectLanguage';
+import { parseText } from './text/parseText';
+import type { AnalysisInput, AnalysisResult, PageContent, Suggestions } from './types';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
-export function analyzeDocument({ country, pages }: AnalysisInput): AnalysisResult {
-  const codes = supportsQrBills(country)
-    ? pages.flatMap((page, pageIndex) => page.qrPayloads.map((payload) => ({ payload, pageIndex })))
-    : [];
-  const slips = codes.flatMap(({ payload, pageIndex }) => {
-    const qrBill = parseQrBill(payload);
-    return qrBill ? [{ qrBill, pageIndex, suggestions: getQrSuggestions(qrBill) }] : [];
-  });
+/** Suggests a type and field values from the recognized text and QR codes of a document's pages. */
+export function analyzeDocument(input: AnalysisInput): AnalysisResult {
+  const pagesWithCodes = supportsQrBills(input.country) ? input.pages : [];
+  const decodedSlips = pagesWithCodes.flatMap(decodeSlips);
+  const isQrBill = decodedSlips.length > 0;
+
+  const content = parseText(input);
+  const classification: Classification = {
+    ...classifyDocument(content),
+    ...(isQrBill && { type: 'bill', confidence: 1 }),
+  };
+  const textSuggestions = suggestFromText(content, classification, input.today);
+  const slips = createPaymentSlips({
+    input,
+    content,
+    classification,
+    textSuggestions,
+    decodedSlips,
+  }).map((slip) => ({ ...slip, suggestions: addFallbackTitle(slip.suggestions) }));
+
   return {
-    type: slips.length > 0 ? 'bill' : null,
-    typeConfidence: slips.length > 0 ? 1 : 0,
-    suggestions: slips[0]?.suggestions ?? {},
+    type: classification.type,
+    typeConfidence: classification.confidence,
+    suggestions: slips[0]?.suggestions ?? addFallbackTitle(textSuggestions),
     slips,
-    hasUnrecognizedCode: codes.length > 0 && slips.length === 0,
-    printedDates: [],
-    text: pages.flatMap((page) => page.blocks.map((block) => block.text)).join('\n'),
-    language: null,
+    hasUnrecognizedCode: !isQrBill && pagesWithCodes.some((page) => page.qrPayloads.length > 0),
+    printedDates: uniqBy(content.dates, ({ value }) => value).map((date) =>
+      createTextSuggestion(content, date),
+    ),
+    text: content.text,
+    language: detectLanguage(content),
   };
 }
 
-function getQrSuggestions(qrBill: QrBill): Suggestions {
-  return {
-    title: suggestValue(qrBill.creditorName?.slice(0, MAX_TITLE_LENGTH) ?? null),
-    issuer: suggestValue(qrBill.creditorName),
-    creditorName: suggestValue(qrBill.creditorName),
-    docDate: suggestValue(qrBill.docDate),
-    dueDate: suggestValue(qrBill.dueDate),
-    amount: suggestValue(qrBill.amount),
-    currency: suggestValue(qrBill.currency),
-    iban: suggestValue(qrBill.iban),
-    reference: suggestValue(qrBill.reference),
-    referenceType: suggestValue(qrBill.referenceType),
-  };
+function decodeSlips({ qrPayloads }: PageContent, pageIndex: number): DecodedSlip[] {
+  return qrPayloads.flatMap((payload) => {
+    const qrBill = parseQrBill(payload);
+    return qrBill ? { qrBill, pageIndex } : [];
+  });
 }
 
-function suggestValue<Value>(value: Value | null): Suggestion<Value> | undefined {
-  return value === null ? undefined : { value, source: 'qr', location: null };
+/** A document without a subject line is listed under its issuer. */
+function addFallbackTitle(suggestions: Suggestions): Suggestions {
+  const { title, issuer } = suggestions;
+  if (title || !issuer) return suggestions;
+  const value = issuer.value.slice(0, MAX_TITLE_LENGTH).trimEnd();
+  return { ...suggestions, title: { ...issuer, value } };
 }

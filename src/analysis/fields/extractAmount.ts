@@ -1,0 +1,78 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+
+import type { AmountMention, ParsedText } from '../text/types';
+import { AMOUNT_RANK, rankAmountLabel } from './rankAmountLabel';
+
+interface RankedAmount extends AmountMention {
+  rank: number;
+}
+
+/** Fees, credits and rounding between a total and the total that follows from it. */
+const MAX_ADJUSTMENT_COUNT = 4;
+const MAX_TAX_RATE = 0.28;
+
+/** The amount to pay. Null for a credit, and when nothing is left to pay. */
+export function extractAmount(content: ParsedText): AmountMention | null {
+  const amounts = content.amounts.map((amount, index) => ({
+    ...amount,
+    rank: rankAmountLabel(content, amount, content.amounts[index - 1]),
+  }));
+  const total = findLabelledTotal(amounts) ?? findLargestTotal(amounts);
+  const finalTotal = total && findAdjustedTotal(amounts, total);
+  return finalTotal && finalTotal.value > 0 ? finalTotal : null;
+}
+
+/** The largest of the best-labelled amounts; the others are the totals of sections. */
+function findLabelledTotal(amounts: RankedAmount[]): RankedAmount | undefined {
+  const first = maxBy(amounts, ({ rank }) => rank);
+  if (!first || first.rank < AMOUNT_RANK.total) return undefined;
+  if (first.rank === AMOUNT_RANK.paymentPart) return first;
+  const totals = amounts.filter(
+    // Swiss receipts repeat the total in euros.
+    (amount) => amount.rank === first.rank && !haveDifferentCurrencies(amount, first),
+  );
+  return maxBy(totals, ({ value }) => Math.abs(value));
+}
+
+/** The largest amount on the pages, if its label or the arithmetic suggests a total. */
+function findLargestTotal(amounts: RankedAmount[]): RankedAmount | undefined {
+  const candidates = amounts.filter(({ rank }) => rank !== AMOUNT_RANK.excluded);
+  const largest = maxBy(candidates, ({ value }) => value);
+  if (!largest) return undefined;
+  const labelled = candidates.find(
+    ({ value, rank }) => value === largest.value && rank === AMOUNT_RANK.possibleTotal,
+  );
+  if (labelled) return labelled;
+
+  const values = new Set(amounts.map(({ value }) => value));
+  const isNetPlusTax = amounts.some(({ value: tax }) => {
+    const net = largest.value - tax;
+    return tax > 0 && tax <= net * MAX_TAX_RATE && values.has(net);
+  });
+  return isNetPlusTax ? largest : undefined;
+}
+
+/** Follows sums such as "invoice total 100, dunning fee 20, total 120" to their end. */
+function findAdjustedTotal(amounts: RankedAmount[], firstTotal: RankedAmount): RankedAmount {
+  let total = firstTotal;
+  let adjustments: number[] = [];
+  for (const amount of amounts.slice(amounts.indexOf(firstTotal) + 1)) {
+    if (adjustments.length > MAX_ADJUSTMENT_COUNT) break;
+    const isResult =
+      amount.rank >= AMOUNT_RANK.possibleTotal &&
+      amount.value !== total.value &&
+      calculateSignedSums(adjustments).includes(amount.value - total.value);
+    if (isResult) total = amount;
+    adjustments = isResult ? [] : [...adjustments, amount.value];
+  }
+  return total;
+}
+
+/** Every sum in which each value is added or subtracted, since bills often omit the minus sign. */
+function calculateSignedSums(values: number[]): number[] {
+  return values.reduce((sums, value) => sums.flatMap((sum) => [sum + value, sum - value]), [0]);
+}
+
+function haveDifferentCurrencies(first: AmountMention, second: AmountMention): boolean {
+  return !!first.currency && !!second.currency && first.currency.value !== second.currency.value;
+}

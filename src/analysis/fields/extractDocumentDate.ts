@@ -1,0 +1,105 @@
+import type { IsoDate } from '../../domain/dates';
+import { findCellBelow } from '../layout/neighbors';
+import { selectWithin, sliceAfter } from '../spans';
+import { getCell, getLeftLabelCells, hasWords } from '../text/labelCells';
+import { getLeadingSpan } from '../text/sentences';
+import { isPrecededBy, selectTerms } from '../text/terms';
+import type { DateMention, ParsedText } from '../text/types';
+import type { Classification } from './classifyDocument';
+import { DOCUMENT_NAMES } from './findHeading';
+import { selectBest } from './selectBest';
+
+const RANK = {
+  ownLabel: 7,
+  inHeading: 6,
+  dateline: 5,
+  bareLabel: 4,
+  withTime: 3,
+  standalone: 2,
+  relatedLabel: 1,
+  none: 0,
+};
+
+/** "Bern, ", "Köln, den ", "St. Gallen, am ", "Lyon le ". */
+const PLACE =
+  /(?:^|[,\t] ?)(?:\d{4,5} )?[A-ZÀ-Ü][^\d,:\t]{1,30}(?:,\s?(?:den|am|le|il|l[iì])?|\s(?:den|le|l[iì])),?\s?$/;
+const TIME = /^[\s,/-]{1,3}(?:um |a |at |ore )?\d\d?[:h] ?\d\d/;
+
+export function extractDocumentDate(
+  content: ParsedText,
+  classification: Classification,
+  today: IsoDate,
+): DateMention | null {
+  return selectBest(content.dates, (date) => {
+    if (date.rangePosition !== null) return RANK.none;
+    if (date.labels.length > 0) return rankLabelledDate(content, classification, date);
+    const rank = rankUnlabelledDate(content, classification, date);
+    // Without a label, a future date is more likely a deadline or an appointment.
+    return rank <= RANK.withTime && date.value > today ? RANK.none : rank;
+  });
+}
+
+function rankLabelledDate(
+  content: ParsedText,
+  { isReminder }: Classification,
+  date: DateMention,
+): number {
+  switch (date.labels[0]) {
+    case 'invoiceDate':
+      return isReminder ? RANK.none : RANK.ownLabel;
+    case 'documentDate':
+      return RANK.ownLabel;
+    case 'date':
+      return isLineItemDate(content, date) ? RANK.none : RANK.bareLabel;
+    case 'purchaseDate':
+    case 'orderDate':
+    case 'revisionDate':
+      return RANK.relatedLabel;
+    default:
+      return RANK.none;
+  }
+}
+
+function rankUnlabelledDate(
+  content: ParsedText,
+  classification: Classification,
+  date: DateMention,
+): number {
+  if (isDateOfHeading(content, classification, date)) return RANK.inHeading;
+
+  const leadingSpan = getLeadingSpan(content, date);
+  const [leftCell] = getLeftLabelCells(content, date);
+  const lineStart = leftCell?.end === date.start - 1 ? leftCell.start : leadingSpan.start;
+  if (PLACE.test(content.text.slice(Math.max(lineStart, date.start - 60), date.start))) {
+    return RANK.dateline;
+  }
+  if (isLineItemDate(content, date)) return RANK.none;
+  if (TIME.test(sliceAfter(content.foldedText, date, 14))) return RANK.withTime;
+
+  const [preposition] = selectTerms(content, leadingSpan, ['weekday', 'on']);
+  const isFirstInLine = !hasWords(content, { ...leadingSpan, end: (preposition ?? date).start });
+  return isFirstInLine ? RANK.standalone : RANK.none;
+}
+
+/** "Rechnung Nr. 17 vom 5. Januar", but not the "Lieferschein vom" that a bill cites. */
+function isDateOfHeading(
+  content: ParsedText,
+  { heading }: Classification,
+  date: DateMention,
+): boolean {
+  if (!isPrecededBy(content, date, 'dated', 2)) return false;
+  const names = [getLeadingSpan(content, date), ...getLeftLabelCells(content, date)].flatMap(
+    (span) => selectTerms(content, span, DOCUMENT_NAMES),
+  );
+  return names.some((name) => name.concept === (heading?.name.concept ?? 'billName'));
+}
+
+/** True in a column of dates beside amounts. */
+function isLineItemDate(content: ParsedText, date: DateMention): boolean {
+  const cell = getCell(content, date);
+  const row = content.rows[cell.rowIndex] ?? [];
+  const lastCell = row.at(-1) ?? cell;
+  if (selectWithin(content.amounts, lastCell).length === 0) return false;
+  const below = findCellBelow(content.rows, cell, 3);
+  return cell.columnIndex === 0 || (!!below && selectWithin(content.dates, below).length > 0);
+}

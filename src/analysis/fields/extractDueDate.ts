@@ -1,0 +1,126 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+
+import { addDays, addMonths, getMonthStart, type IsoDate, isDateInRange } from '../../domain/dates';
+import { createMention, type Mention, selectWithin, type Span } from '../spans';
+import { findHeaderCell, getLeftLabelCells } from '../text/labelCells';
+import { getLeadingSpan, getSentence } from '../text/sentences';
+import { getTerms, hasTerm, isFollowedBy, isPrecededBy, selectTerms } from '../text/terms';
+import type { DateMention, DurationMention, ParsedText } from '../text/types';
+import type { Classification } from './classifyDocument';
+
+const MAX_TERM_DAYS = 180;
+const MAX_TERM_MONTHS = 3;
+
+/** A printed deadline, or else the end of the payment term counted from `docDate`. */
+export function extractDueDate(
+  content: ParsedText,
+  { type, isReminder }: Classification,
+  docDate: IsoDate | null,
+): Mention<IsoDate> | null {
+  const printedDates = findPrintedDueDates(content).filter(
+    (date) => type === 'bill' || type === null || !date.labels.includes('expiryDate'),
+  );
+  if (docDate === null) return selectNetDeadline(content, printedDates);
+
+  // A dunning letter quotes the deadline that has passed.
+  const comingDates = printedDates.filter((date) => date.value >= docDate);
+  const printedDeadline = selectNetDeadline(content, comingDates);
+  // The payment terms of a contract or an offer apply to later bills.
+  if (printedDeadline || (type !== 'bill' && type !== null)) return printedDeadline;
+  return (
+    selectNetDeadline(content, calculateTermEnds(content, docDate)) ??
+    (isReminder ? null : selectNetDeadline(content, printedDates)) ??
+    findImmediateDeadline(content, docDate)
+  );
+}
+
+export function findPrintedDueDates(content: ParsedText): DateMention[] {
+  const labelledDates = content.dates.filter(
+    (date) => date.labels.includes('dueDate') && date.rangePosition === null,
+  );
+  const requestedDates = content.dates.filter((date) => isRequestedPaymentDate(content, date));
+  return [...labelledDates, ...requestedDates];
+}
+
+/** The first deadline without a discount. Of several in one sentence, that is the latest. */
+export function selectNetDeadline(
+  content: ParsedText,
+  deadlines: Mention<IsoDate>[],
+): Mention<IsoDate> | null {
+  const sortedDeadlines = [...deadlines].sort((a, b) => a.start - b.start);
+  for (const deadline of deadlines) {
+    const sentence = getSentence(content, deadline);
+    const context = [sentence, ...getLeftLabelCells(content, deadline).slice(0, 1)];
+    const conditions = context.flatMap((span) =>
+      selectTerms(content, span, ['discount', 'withoutDiscount']).map((term) => term.concept),
+    );
+    const hasDiscount = conditions.includes('discount');
+    const hasPercentage = content.text.slice(sentence.start, sentence.end).includes('%');
+    const alternatives = selectWithin(sortedDeadlines, sentence);
+    if (alternatives.length > 1 && (hasDiscount || hasPercentage)) {
+      return maxBy(alternatives, ({ value }) => Date.parse(value)) ?? null;
+    }
+    if (!hasDiscount || conditions.includes('withoutDiscount')) return deadline;
+  }
+  return null;
+}
+
+/** "Bitte überweisen Sie den Betrag bis …", "wird am … abgebucht". */
+function isRequestedPaymentDate(content: ParsedText, date: DateMention): boolean {
+  if (date.rangePosition !== null || date.labels.some((label) => label !== 'otherDate')) {
+    return false;
+  }
+  const sentence = getSentence(content, date);
+  if (hasTerm(content, sentence, 'paymentReceived') || hasTerm(content, sentence, 'termination')) {
+    return false;
+  }
+  if (isPrecededBy(content, date, 'until', 1)) return isAboutPayment(content, date);
+  return isPrecededBy(content, date, 'on') && hasTerm(content, sentence, 'fallsDue');
+}
+
+function isAboutPayment(content: ParsedText, span: Span): boolean {
+  const sentence = getSentence(content, span);
+  const label = getLeftLabelCells(content, span)[0] ?? findHeaderCell(content, span);
+  const hasOwnSubject = getLeadingSpan(content, span).start < span.start - 20;
+  return (
+    hasTerm(content, sentence, 'payment') ||
+    hasTerm(content, sentence, 'withoutDiscount') ||
+    (!hasOwnSubject && label !== undefined && hasTerm(content, label, 'payment'))
+  );
+}
+
+function calculateTermEnds(content: ParsedText, docDate: IsoDate): Mention<IsoDate>[] {
+  return content.durations
+    .filter((duration) => isPaymentTerm(content, duration))
+    .map((term) => createMention(calculateTermEnd(content, term, docDate), term))
+    .filter(({ value }) => isDateInRange(value));
+}
+
+function isPaymentTerm(content: ParsedText, duration: DurationMention): boolean {
+  const { count, unit } = duration.value;
+  if (duration.topic !== 'payment' || isPrecededBy(content, duration, 'after')) return false;
+  if (unit === 'days') return count <= MAX_TERM_DAYS;
+  return count <= MAX_TERM_MONTHS && isPrecededBy(content, duration, 'within');
+}
+
+function calculateTermEnd(content: ParsedText, term: DurationMention, docDate: IsoDate): IsoDate {
+  const { count, unit } = term.value;
+  if (unit === 'months') return addMonths(docDate, count);
+  if (!isFollowedBy(content, term, 'endOfMonth', 3)) return addDays(docDate, count);
+  // In "60 days end of month", trade counts 30 days as one month.
+  const termEnd = count % 30 === 0 ? addMonths(docDate, count / 30) : addDays(docDate, count);
+  return addDays(addMonths(getMonthStart(termEnd), 1), -1);
+}
+
+/** "Zahlbar sofort" and "due on receipt", unless a number of days goes with it. */
+function findImmediateDeadline(content: ParsedText, docDate: IsoDate): Mention<IsoDate> | null {
+  const term = getTerms(content, 'immediately').find((candidate) => {
+    const sentence = getSentence(content, candidate);
+    const isQualified =
+      selectWithin(content.durations, sentence).length > 0 ||
+      selectTerms(content, sentence, ['condition', 'otherTopic']).length > 0 ||
+      /\d/.test(content.text.slice(sentence.start, candidate.start));
+    return !isQualified && isAboutPayment(content, candidate);
+  });
+  return term ? createMention(docDate, term) : null;
+}

@@ -1,0 +1,70 @@
+import { getHeight } from './bounds';
+import { findCellBelow, getLeftCell, getRightCell } from './neighbors';
+import type { Cell, Layout } from './types';
+
+/** In line heights. */
+const MAX_LINE_GAP = 1.3;
+const MAX_INDENT = 2.5;
+
+const FIVE_WORDS = /^(?:\S{1,40} ){4}\S/;
+const LOWER_CASE_START = /^[a-zß-ÿ]{1,30}(?:[ ,;'’]|\.?$|\. )/;
+const LABEL_START = /^[A-ZÀ-Ü][^\s:.]{0,30}(?: [^\s:.]{1,30}){0,3} ?:/;
+const LIST_ITEM_START = /^(?:[-–•*§]|\(?[a-z\d]\)|\d\d?\.\d\d? |(?:Art|ART)\S{0,5} \d)/;
+/** A line that ends in a lower-case word or a comma is not a heading or an address. */
+const OPEN_END = /(?: [a-zß-ÿ'’]{1,30}|[,-])$/;
+const HYPHENATED_END = /[a-zß-ÿ][-\u00ad]$/;
+/** Only running text fills a line of this many characters. */
+const FULL_LINE_LENGTH = 60;
+const COLUMN_LINE_LENGTH = 35;
+
+/**
+ * Writes the cells into one text, and sets their `start` and `end`. A wrapped line directly follows
+ * the line that it continues, so the sentences of side-by-side columns stay whole.
+ */
+export function joinCells(rows: Cell[][]): Layout {
+  const writtenCells = new Set<Cell>();
+  let text = '';
+  let previous: Cell | undefined;
+
+  for (const firstLine of rows.flat()) {
+    if (writtenCells.has(firstLine)) continue;
+    if (previous) text += previous.rowIndex === firstLine.rowIndex ? '\t' : '\n';
+
+    let line: Cell | undefined = firstLine;
+    while (line) {
+      writtenCells.add(line);
+      const continuation = findContinuation(rows, line);
+      const next = continuation && !writtenCells.has(continuation) ? continuation : undefined;
+      const isHyphenated = next && HYPHENATED_END.test(line.text) && /^[a-zß-ÿ]/.test(next.text);
+      line.start = text.length;
+      text += isHyphenated ? line.text.slice(0, -1) : line.text;
+      line.end = text.length;
+      if (next && !isHyphenated) text += ' ';
+      previous = line;
+      line = next;
+    }
+  }
+  return { text, cells: [...writtenCells], rows };
+}
+
+function findContinuation(rows: Cell[][], line: Cell): Cell | undefined {
+  const next = findCellBelow(rows, line, MAX_LINE_GAP);
+  if (!next || Math.abs(next.left - line.left) > getHeight(line) * MAX_INDENT) return undefined;
+  if (isTableCell(rows, line) && isTableCell(rows, next)) return undefined;
+  return isWrapped(line.text, next.text) ? next : undefined;
+}
+
+function isTableCell(rows: Cell[][], cell: Cell): boolean {
+  const neighbor = getRightCell(rows, cell) ?? getLeftCell(rows, cell);
+  return neighbor !== undefined && !FIVE_WORDS.test(neighbor.text);
+}
+
+function isWrapped(line: string, nextLine: string): boolean {
+  if (LOWER_CASE_START.test(nextLine)) return true;
+  if (!FIVE_WORDS.test(line) || LABEL_START.test(nextLine) || LIST_ITEM_START.test(nextLine)) {
+    return false;
+  }
+  if (line.length >= FULL_LINE_LENGTH) return true;
+  const isAsLongAsNext = line.length >= nextLine.length * 0.8;
+  return isAsLongAsNext && (line.length >= COLUMN_LINE_LENGTH || OPEN_END.test(line));
+}

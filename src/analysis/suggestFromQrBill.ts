@@ -1,0 +1,56 @@
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
+
+import { locateSpan } from './layout/locateSpan';
+import { getMatchSpan, type Mention, type Span } from './spans';
+import { findCurrencies } from './text/findAmounts';
+import { getCell } from './text/labelCells';
+import { foldText } from './text/tokens';
+import type { ParsedText } from './text/types';
+import type { QrBill, SuggestedValues, Suggestions } from './types';
+
+/** The longest name that the standard allows; codes are shorter. */
+const MAX_SEARCH_LENGTH = 70;
+
+/** The values of `qrBill`, each located where it is printed, on its own page if possible. */
+export function suggestFromQrBill(
+  content: ParsedText,
+  qrBill: QrBill,
+  pageIndex: number,
+): Suggestions {
+  const suggest = <Field extends keyof SuggestedValues>(
+    field: Field,
+    value: SuggestedValues[Field] | null,
+    spans: Span[],
+  ): Suggestions => {
+    if (value === null) return {};
+    const span = spans.find((other) => getCell(content, other).pageIndex === pageIndex) ?? spans[0];
+    return { [field]: { value, source: 'qr', location: span ? locateSpan(content, span) : null } };
+  };
+
+  const { creditorName, docDate, dueDate, amount, currency, iban, reference } = qrBill;
+  const creditorSpans = findPrintedText(content, creditorName);
+  const referenceSpans = findPrintedText(content, reference);
+  const currencies = findCurrencies(content, { start: 0, end: content.text.length });
+  return {
+    ...suggest('issuer', creditorName, creditorSpans),
+    ...suggest('creditorName', creditorName, creditorSpans),
+    ...suggest('docDate', docDate, selectByValue(content.dates, docDate)),
+    ...suggest('dueDate', dueDate, selectByValue(content.dates, dueDate)),
+    ...suggest('amount', amount, selectByValue(content.amounts, amount).reverse()),
+    ...suggest('currency', currency, selectByValue(currencies, currency).reverse()),
+    ...suggest('iban', iban, findPrintedText(content, iban)),
+    ...suggest('reference', reference, referenceSpans),
+    ...suggest('referenceType', qrBill.referenceType, referenceSpans),
+  };
+}
+
+function selectByValue<Value>(mentions: Mention<Value>[], value: Value | null): Span[] {
+  return mentions.filter((mention) => mention.value === value);
+}
+
+/** The occurrences of `text` with any spacing. */
+function findPrintedText({ foldedText }: ParsedText, text: string | null): Span[] {
+  if (text === null || text.length > MAX_SEARCH_LENGTH) return [];
+  const characters = Array.from(foldText(text.normalize('NFC')).replace(/\s/g, ''), escapeRegExp);
+  return Array.from(foldedText.matchAll(new RegExp(characters.join(' ?'), 'g')), getMatchSpan);
+}

@@ -1,0 +1,36 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+
+import { buildLayout } from '../layout/buildLayout';
+import type { AnalysisInput } from '../types';
+import { classifyDurations } from './classifyDurations';
+import { findAmounts } from './findAmounts';
+import { findDates } from './findDates';
+import { findDurations } from './findDurations';
+import { labelDates } from './labelDates';
+import { splitIntoSentences } from './sentences';
+import { findTerms } from './terms';
+import { foldText, splitIntoTokens } from './tokens';
+import type { IndexedText, ParsedText } from './types';
+
+/** Reads the pages once, and finds the words and values that the field extractors choose from. */
+export function parseText({ pages, country, today }: AnalysisInput): ParsedText {
+  const layout = buildLayout(pages);
+  const foldedText = foldText(layout.text);
+  const tokens = splitIntoTokens(foldedText);
+  const terms = findTerms(tokens);
+  const content: IndexedText = {
+    ...layout,
+    foldedText,
+    tokens,
+    terms,
+    termsByConcept: groupBy(terms, (term) => term.concept),
+    sentences: splitIntoSentences(layout.text, foldedText, tokens),
+  };
+  const dates = labelDates(content, findDates(content, country, today));
+  return {
+    ...content,
+    dates: dates.filter(({ labels }) => !labels.includes('birthDate')),
+    amounts: findAmounts(content),
+    durations: classifyDurations(content, findDurations(content)),
+  };
+}

@@ -1,0 +1,151 @@
+/**
+ * Comma-separated phrases. Matching ignores case, accents, punctuation and the `linkingWords`
+ * inside a phrase, so `date de facture` also matches "Date de la facture". `kündig*` matches the
+ * start of a word and `*rechnung` its end; such a stem has at least four letters. Where phrases
+ * overlap the longest counts: "dépôt de garantie" is not a warranty.
+ */
+type PhraseList = string;
+
+/** Comma-separated entries of the form `phrase=number`. */
+type ValueList = string;
+
+interface Phrases {
+  // What a document calls itself.
+  billName: PhraseList;
+  reminderName: PhraseList;
+  receiptName: PhraseList;
+  warrantyName: PhraseList;
+  contractName: PhraseList;
+  otherName: PhraseList;
+  /** A field that cites another document, such as "contract number". */
+  documentReference: PhraseList;
+  /** Words of a heading that do not tell one document from another. */
+  genericHeading: PhraseList;
+
+  // Words that are typical of a document type.
+  paymentPart: PhraseList;
+  checkout: PhraseList;
+  defect: PhraseList;
+  contractWording: PhraseList;
+
+  // Labels of dates.
+  invoiceDate: PhraseList;
+  documentDate: PhraseList;
+  revisionDate: PhraseList;
+  date: PhraseList;
+  dueDate: PhraseList;
+  purchaseDate: PhraseList;
+  orderDate: PhraseList;
+  startDate: PhraseList;
+  endDate: PhraseList;
+  expiryDate: PhraseList;
+  birthDate: PhraseList;
+  otherDate: PhraseList;
+
+  // Words directly before a date or a duration.
+  weekday: PhraseList;
+  on: PhraseList;
+  dated: PhraseList;
+  from: PhraseList;
+  until: PhraseList;
+  /** Between the two dates of a period. */
+  rangeTo: PhraseList;
+  within: PhraseList;
+  after: PhraseList;
+  atMost: PhraseList;
+
+  // Payment conditions.
+  payment: PhraseList;
+  /** Says that money is owed or collected on a date in the same sentence. */
+  fallsDue: PhraseList;
+  withoutDiscount: PhraseList;
+  discount: PhraseList;
+  endOfMonth: PhraseList;
+  immediately: PhraseList;
+  paymentReceived: PhraseList;
+  instalment: PhraseList;
+  /** Introduces the customer's own IBAN. */
+  debtorAccount: PhraseList;
+
+  // Labels of amounts.
+  amountDue: PhraseList;
+  grandTotal: PhraseList;
+  total: PhraseList;
+  amount: PhraseList;
+  cardPayment: PhraseList;
+  including: PhraseList;
+  withTax: PhraseList;
+  withoutTax: PhraseList;
+  tax: PhraseList;
+  /** Any other amount that is not the one to pay. */
+  otherAmount: PhraseList;
+  currencyLabel: PhraseList;
+  swissFranc: PhraseList;
+  euro: PhraseList;
+  otherCurrency: PhraseList;
+
+  // Durations.
+  days: PhraseList;
+  weeks: PhraseList;
+  months: PhraseList;
+  years: PhraseList;
+  /** Can stand between a number and its unit: "two further years". */
+  unitAdjective: PhraseList;
+  /** A unit that can precede its number: "anni quattro". */
+  leadingUnit: PhraseList;
+
+  // What a duration is about.
+  minimumTerm: PhraseList;
+  /** The length of anything; the rest of the sentence says of what. */
+  length: PhraseList;
+  renewal: PhraseList;
+  further: PhraseList;
+  sameLength: PhraseList;
+  noRenewal: PhraseList;
+  indefinite: PhraseList;
+  notice: PhraseList;
+  termination: PhraseList;
+  timeLimit: PhraseList;
+  beforeEnd: PhraseList;
+  /** Marks a notice period that is not the customer's ordinary one. */
+  specialNotice: PhraseList;
+  warranty: PhraseList;
+  /** Marks a warranty that is not the product's main one. */
+  specialWarranty: PhraseList;
+  otherTopic: PhraseList;
+  condition: PhraseList;
+  conjunction: PhraseList;
+
+  // Parties and addresses.
+  creditorHeading: PhraseList;
+  issuerLabel: PhraseList;
+  payeeLabel: PhraseList;
+  recipientLabel: PhraseList;
+  nameLabel: PhraseList;
+  honorific: PhraseList;
+  organization: PhraseList;
+  contact: PhraseList;
+  street: PhraseList;
+  closing: PhraseList;
+  /** Common words of forms and letters that are no part of a name. */
+  formWord: PhraseList;
+  subjectLabel: PhraseList;
+  productLabel: PhraseList;
+}
+
+export type Concept = keyof Phrases;
+
+export interface Vocabulary {
+  phrases: Phrases;
+  monthNames: ValueList;
+  numbers: ValueList;
+  /** Durations in months that have no separate number: "from year to year". */
+  periods: ValueList;
+  /** Durations in months that count only next to their topic: "renews annually". */
+  frequencies: ValueList;
+  linkingWords: PhraseList;
+  /** Frequent words that identify the language. */
+  functionWords: PhraseList;
+  /** Words whose period does not end a sentence. */
+  abbreviations: PhraseList;
+}
