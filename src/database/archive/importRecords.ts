@@ -1,0 +1,41 @@
+import { nanoid } from 'nanoid';
+
+import type { Attachment } from '../../domain/attachments';
+import { insertRows, isOneOf } from '../bulkStatements';
+import type { Session } from '../openDatabase';
+import { billSeries } from '../schema/details';
+import { attachments, documents, ocrResults } from '../schema/documents';
+
+/** Cascades to every table except the settings. */
+export async function deleteAllRecords(session: Session): Promise<void> {
+  await session.delete(documents);
+  await session.delete(billSeries);
+}
+
+export async function deleteAttachmentsAndText(
+  session: Session,
+  documentIds: readonly string[],
+): Promise<void> {
+  await session.delete(attachments).where(isOneOf(attachments.documentId, documentIds));
+  await session.delete(ocrResults).where(isOneOf(ocrResults.documentId, documentIds));
+}
+
+/** A row whose id another document's attachment has gets a new id. */
+export async function insertAttachments(
+  session: Session,
+  rows: readonly Attachment[],
+): Promise<void> {
+  const ids = rows.map(({ id }) => id);
+  const conflicts = await session
+    .select({ id: attachments.id })
+    .from(attachments)
+    .where(isOneOf(attachments.id, ids));
+  const usedIds = new Set(conflicts.map(({ id }) => id));
+  const uniqueRows = rows.map((row) => (usedIds.has(row.id) ? { ...row, id: nanoid() } : row));
+  await insertRows(session, attachments, uniqueRows);
+}
+
+export async function listAllLocalUris(session: Session): Promise<string[]> {
+  const rows = await session.selectDistinct({ localUri: attachments.localUri }).from(attachments);
+  return rows.map(({ localUri }) => localUri);
+}

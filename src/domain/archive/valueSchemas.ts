@@ -1,0 +1,31 @@
+import * as z from 'zod';
+
+import { amountSchema } from '../fieldSchemas';
+
+/** An absent field is null. */
+export function orNull<Output>(schema: z.ZodType<Output>): z.ZodType<Output | null> {
+  return schema.nullable().default(null);
+}
+
+export const idSchema = z.string().min(1);
+export const nullableTextSchema = orNull(z.string());
+export const flagSchema = z.boolean().default(false);
+
+/**
+ * A date that the app calculated or read from the clock, which can be outside the range for typed
+ * dates. The bounds keep all date arithmetic within four-digit years.
+ */
+export const derivedDateSchema = z.iso.date().refine((date) => date >= '1900' && date < '9000');
+
+/** Any UTC offset and precision becomes a `Timestamp`. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine((text) => text >= '1900' && text < '9000')
+  .transform((text) => new Date(text).toISOString());
+
+/** `"120.50"` or `120.5` becomes 12050. */
+export const decimalAmountSchema = z
+  .union([z.string(), z.number().transform(String)])
+  .pipe(z.string().regex(/^\d+(\.\d{1,2})?$/))
+  .transform((text) => Math.round(Number(text) * 100))
+  .pipe(amountSchema);
