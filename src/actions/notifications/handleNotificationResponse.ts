@@ -1,6 +1,5 @@
 import { listDocumentsByIds } from '../../database/reminders/reminderSources';
-import { insertSnoozes } from '../../database/reminders/snoozes';
-import { addDays } from '../../domain/dates';
+import { snoozeUntilTomorrow } from '../../database/reminders/snoozes';
 import type { Document } from '../../domain/document';
 import { getTarget, isOpen } from '../../domain/documentStatus';
 import type { NotificationResponse } from '../../services/notifications';
@@ -19,11 +18,11 @@ interface ResponseResult {
 /** Resolves to false when none of `documents` is left to remind of. */
 async function snoozeDocuments(context: ActionContext, documents: Document[]): Promise<boolean> {
   const today = getToday(context);
-  const snoozes = documents
+  const ids = documents
     .filter((document) => document.closedDate === null && getTarget(document, today) !== null)
-    .map(({ id }) => ({ documentId: id, fireDate: addDays(today, 1) }));
-  if (snoozes.length === 0) return false;
-  await context.database.runTransaction((session) => insertSnoozes(session, snoozes));
+    .map(({ id }) => id);
+  if (ids.length === 0) return false;
+  await context.database.runTransaction((session) => snoozeUntilTomorrow(session, ids, today));
   await reconcileNotifications(context);
   return true;
 }

@@ -62,7 +62,7 @@ async function runReconciliation(
     pendingSubmissions: submissions.pending,
     scheduledIds,
     settings,
-    resubmitsAll,
+    resubmitsAll: resubmitsAll || settings.hasSchedulingFailed,
   });
 
   await storeOutcome(database, snapshot, {

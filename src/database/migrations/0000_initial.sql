@@ -189,11 +189,9 @@ CREATE INDEX `reminders_unseen` ON `reminders` (`state`,`seenAt`,`fireAt`);--> s
 CREATE TABLE `snoozes` (
 	`documentId` text NOT NULL,
 	`fireDate` text NOT NULL,
-	PRIMARY KEY(`documentId`, `fireDate`),
-	FOREIGN KEY (`documentId`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+	PRIMARY KEY(`documentId`, `fireDate`)
 );
 --> statement-breakpoint
-CREATE INDEX `snoozes_fire_date` ON `snoozes` (`fireDate`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`language` text NOT NULL,

@@ -1,5 +1,4 @@
 import { and, eq, exists, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
-import { chunk } from 'es-toolkit/array/chunk';
 
 import type { Timestamp } from '../../domain/dates';
 import type { ReminderChanges, StoredReminder } from '../../domain/reminders/planReminderChanges';
@@ -67,21 +66,23 @@ export async function markSeen(
   await session.update(reminders).set({ seenAt: now }).where(isOneOf(reminders.id, ids));
 }
 
-/** Keeps `seenAt`, so that a clock that was set back does not make a reminder unseen again. */
-async function upsertReminders(session: Session, rows: Reminder[]): Promise<void> {
-  for (const batch of chunk(rows, 100)) {
-    await session
-      .insert(reminders)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: reminders.id,
-        set: {
-          fireAt: sql`excluded.fireAt`,
-          notificationId: sql`excluded.notificationId`,
-          state: sql`excluded.state`,
-        },
-      });
-  }
+/**
+ * Skips the rows of a document that was deleted since they were planned. Keeps `seenAt`, so that a
+ * clock that was set back does not make a reminder unseen again. The rows are one JSON parameter
+ * because a new time of day rewrites thousands of them.
+ */
+async function upsertReminders(session: Session, rows: readonly Reminder[]): Promise<void> {
+  if (rows.length === 0) return;
+  await session.run(sql`
+    insert into ${reminders}
+      (id, documentId, kind, purpose, targetDate, offsetDays, fireAt, notificationId, state)
+    select value ->> 'id', value ->> 'documentId', value ->> 'kind', value ->> 'purpose',
+      value ->> 'targetDate', value ->> 'offsetDays', value ->> 'fireAt',
+      value ->> 'notificationId', value ->> 'state'
+    from json_each(${JSON.stringify(rows)})
+    where exists (select 1 from ${documents} where ${documents.id} = value ->> 'documentId')
+    on conflict (id) do update
+    set fireAt = excluded.fireAt, notificationId = excluded.notificationId, state = excluded.state`);
 }
 
 async function markFired(session: Session, ids: readonly string[], now: Timestamp): Promise<void> {

@@ -28,18 +28,11 @@ export const reminders = sqliteTable(
   ],
 );
 
+/** `documentId` has no foreign key: a wrong clock can delete a generated period that then returns. */
 export const snoozes = sqliteTable(
   'snoozes',
-  {
-    documentId: text()
-      .notNull()
-      .references(() => documents.id, { onDelete: 'cascade' }),
-    fireDate: text().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.documentId, table.fireDate] }),
-    index('snoozes_fire_date').on(table.fireDate),
-  ],
+  { documentId: text().notNull(), fireDate: text().notNull() },
+  (table) => [primaryKey({ columns: [table.documentId, table.fireDate] })],
 );
 
 /** `documentIds` has no foreign key: it can name periods that are not stored yet. */
