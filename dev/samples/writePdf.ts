@@ -35,7 +35,10 @@ function parseColor(hexColor: string): RGB {
 /** One path for all modules: separate rectangles would render with seams between them. */
 function createModulePath(modules: boolean[][]): string {
   return modules
-    .flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')))
+    .flatMap((row, y) => {
+      const darkRuns = row.map(Number).join('').matchAll(/1+/g);
+      return Array.from(darkRuns, (run) => `M${run.index} ${y}h${run[0].length}v1H${run.index}z`);
+    })
     .join('');
 }
 

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit/function/once';
 
 import type { Box, Corners, Size } from '../../src/domain/geometry';
-import type { QrDecoder, ScannedCode } from '../../src/services/capture';
+import type { QrDecoder } from '../../src/services/capture';
 import { loadImage, readPixels } from './canvas';
 
 const loadZxing = once(async () => {
@@ -23,7 +23,7 @@ function calculateBounds(corners: Corners, imageSize: Size): Box {
 }
 
 /** From top to bottom. */
-export async function scanQrCodes(image: ImageData): Promise<ScannedCode[]> {
+export async function scanQrCodes(image: ImageData): Promise<{ payload: string; bounds: Box }[]> {
   const { readBarcodes } = await loadZxing();
   const results = await readBarcodes(image, { formats: ['QRCode'], textMode: 'Plain' });
   return results

@@ -2,10 +2,11 @@ import { once } from 'es-toolkit/function/once';
 import type { Line } from 'tesseract.js';
 
 import type { TextRecognizer } from '../../src/services/capture';
-import { readBlob } from './fileSystem';
+import { loadImage, readPixels } from './canvas';
 import { joinLineFragments, type TextRun } from './lineFragments';
+import { scanQrCodes } from './qrDecoder';
 
-/** From 0 to 100. Tesseract reads QR codes and rules as words of low confidence. */
+/** From 0 to 100. Tesseract reads rules and perforations as words of low confidence. */
 const MIN_WORD_CONFIDENCE = 30;
 
 const loadWorker = once(async () => {
@@ -27,6 +28,15 @@ const loadWorker = once(async () => {
   return worker;
 });
 
+/** Tesseract would read their modules as characters. */
+async function eraseQrCodes(context: CanvasRenderingContext2D): Promise<void> {
+  const codes = await scanQrCodes(readPixels(context));
+  context.resetTransform();
+  context.scale(context.canvas.width, context.canvas.height);
+  context.fillStyle = '#ffffff';
+  for (const { bounds } of codes) context.fillRect(bounds.x, bounds.y, bounds.width, bounds.height);
+}
+
 function listWordRuns(line: Line): TextRun[] {
   return line.words
     .filter((word) => word.confidence >= MIN_WORD_CONFIDENCE)
@@ -41,18 +51,15 @@ function listWordRuns(line: Line): TextRun[] {
 
 export const textRecognizer: TextRecognizer = {
   async recognizeText(uri) {
-    const image = await readBlob(uri);
-    const bitmap = await createImageBitmap(image);
-    const imageSize = { width: bitmap.width, height: bitmap.height };
-    bitmap.close();
-
+    const context = await loadImage(uri);
+    await eraseQrCodes(context);
     const worker = await loadWorker();
-    const { data } = await worker.recognize(image, {}, { blocks: true });
+    const { data } = await worker.recognize(context.canvas, {}, { blocks: true });
     const runs = (data.blocks ?? [])
       .flatMap((block) => block.paragraphs)
       .flatMap((paragraph) => paragraph.lines)
       .flatMap(listWordRuns);
-    const blocks = joinLineFragments(runs, imageSize);
+    const blocks = joinLineFragments(runs, context.canvas);
     return { text: blocks.map((block) => block.text).join('\n'), blocks };
   },
 };
