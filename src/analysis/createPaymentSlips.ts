@@ -9,7 +9,6 @@ import { suggestFromQrBill } from './suggestFromQrBill';
 import { createTextSuggestion } from './suggestFromText';
 import { getCell } from './text/labelCells';
 import { parseText } from './text/parseText';
-import { getTerms } from './text/terms';
 import type { ParsedText } from './text/types';
 import type { AnalysisInput, PaymentSlip, Suggestion, Suggestions } from './types';
 

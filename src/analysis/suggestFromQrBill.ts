@@ -2,7 +2,6 @@ import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
 import { locateSpan } from './layout/locateSpan';
 import { getMatchSpan, type Mention, type Span } from './spans';
-import { findCurrencies } from './text/findAmounts';
 import { getCell } from './text/labelCells';
 import { foldText } from './text/tokens';
 import type { ParsedText } from './text/types';
@@ -30,14 +29,13 @@ export function suggestFromQrBill(
   const { creditorName, docDate, dueDate, amount, currency, iban, reference } = qrBill;
   const creditorSpans = findPrintedText(content, creditorName);
   const referenceSpans = findPrintedText(content, reference);
-  const currencies = findCurrencies(content, { start: 0, end: content.text.length });
   return {
     ...suggest('issuer', creditorName, creditorSpans),
     ...suggest('creditorName', creditorName, creditorSpans),
     ...suggest('docDate', docDate, selectByValue(content.dates, docDate)),
     ...suggest('dueDate', dueDate, selectByValue(content.dates, dueDate)),
     ...suggest('amount', amount, selectByValue(content.amounts, amount).reverse()),
-    ...suggest('currency', currency, selectByValue(currencies, currency).reverse()),
+    ...suggest('currency', currency, selectByValue(content.currencies, currency).reverse()),
     ...suggest('iban', iban, findPrintedText(content, iban)),
     ...suggest('reference', reference, referenceSpans),
     ...suggest('referenceType', qrBill.referenceType, referenceSpans),

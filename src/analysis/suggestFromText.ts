@@ -4,17 +4,17 @@ import type { Classification } from './fields/classifyDocument';
 import { extractAmount } from './fields/extractAmount';
 import {
   extractMinimumTerm,
-  extractNotice,
   extractRenewal,
   extractStartDate,
 } from './fields/extractContractTerms';
-import { extractCurrency } from './fields/extractCurrency';
 import { extractDocumentDate } from './fields/extractDocumentDate';
 import { extractDueDate } from './fields/extractDueDate';
 import { extractExpiryDate } from './fields/extractExpiryDate';
+import { extractNotice } from './fields/extractNotice';
 import { extractIban, extractReference } from './fields/extractPaymentCodes';
 import { extractTitle } from './fields/extractTitle';
 import { extractPurchaseDate, extractWarrantyMonths } from './fields/extractWarranty';
+import { findMainCurrency } from './fields/findMainCurrency';
 import { extractIssuer } from './fields/issuer/extractIssuer';
 import { findCreditorNames } from './fields/issuer/labelledNames';
 import { locateSpan } from './layout/locateSpan';
@@ -45,7 +45,7 @@ export function suggestFromText(
     docDate,
     dueDate: extractDueDate(content, classification, docDate?.value ?? null),
     amount,
-    currency: extractCurrency(content, amount),
+    currency: amount?.currency ?? findMainCurrency(content),
     iban: extractIban(content),
     reference,
     referenceType: referenceType && createMention(referenceType, reference),

@@ -6,6 +6,7 @@ import type { TermConcept } from '../text/lexicon';
 import { getSentence } from '../text/sentences';
 import { getTerms } from '../text/terms';
 import type { DurationTopic, ParsedText } from '../text/types';
+import { findPrintedDueDates } from './extractDueDate';
 import { findDocumentNames, findHeading, type Heading } from './findHeading';
 
 export interface Classification {
@@ -50,6 +51,7 @@ export function classifyDocument(content: ParsedText): Classification {
       : billScore +
         totalsScore +
         countLabels(content, ['invoiceDate', 'dueDate']) * 1.5 +
+        (content.amounts.length > 0 && findPrintedDueDates(content).length > 0 ? 2 : 0) +
         countLabels(content, ['paymentPart']) * HEADING_SCORE,
     warranty:
       warrantyScore + (warrantyScore > 0 ? scoreWording('defect') + (isReceipt ? 3 : 0) : 0),

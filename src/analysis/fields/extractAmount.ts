@@ -1,6 +1,8 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 
+import type { Currency } from '../../domain/money';
 import type { AmountMention, ParsedText } from '../text/types';
+import { findMainCurrency } from './findMainCurrency';
 import { AMOUNT_RANK, rankAmountLabel } from './rankAmountLabel';
 
 interface RankedAmount extends AmountMention {
@@ -13,23 +15,35 @@ const MAX_TAX_RATE = 0.28;
 
 /** The amount to pay. Null for a credit, and when nothing is left to pay. */
 export function extractAmount(content: ParsedText): AmountMention | null {
-  const amounts = content.amounts.map((amount, index) => ({
-    ...amount,
-    rank: rankAmountLabel(content, amount, content.amounts[index - 1]),
-  }));
-  const total = findLabelledTotal(amounts) ?? findLargestTotal(amounts);
+  const prices = content.amounts.filter(({ hasDecimals }) => hasDecimals);
+  const highestPrice = maxBy(prices, ({ value }) => value)?.value ?? 0;
+  const amounts = content.amounts
+    .map((amount, index) => ({
+      ...amount,
+      rank: rankAmountLabel(content, amount, content.amounts[index - 1]),
+    }))
+    // A total without decimals that is below a line item has lost digits.
+    .filter(({ value, hasDecimals }) => hasDecimals || value >= highestPrice);
+  const total =
+    findLabelledTotal(amounts, findMainCurrency(content)?.value) ?? findLargestTotal(amounts);
   const finalTotal = total && findAdjustedTotal(amounts, total);
   return finalTotal && finalTotal.value > 0 ? finalTotal : null;
 }
 
 /** The largest of the best-labelled amounts; the others are the totals of sections. */
-function findLabelledTotal(amounts: RankedAmount[]): RankedAmount | undefined {
+function findLabelledTotal(
+  amounts: RankedAmount[],
+  mainCurrency: Currency | undefined,
+): RankedAmount | undefined {
   const first = maxBy(amounts, ({ rank }) => rank);
   if (!first || first.rank < AMOUNT_RANK.total) return undefined;
   if (first.rank === AMOUNT_RANK.paymentPart) return first;
+
+  const getCurrency = (amount: RankedAmount): Currency | undefined =>
+    amount.currency?.value ?? mainCurrency;
   const totals = amounts.filter(
     // Swiss receipts repeat the total in euros.
-    (amount) => amount.rank === first.rank && !haveDifferentCurrencies(amount, first),
+    (amount) => amount.rank === first.rank && getCurrency(amount) === getCurrency(first),
   );
   return maxBy(totals, ({ value }) => Math.abs(value));
 }
@@ -39,8 +53,14 @@ function findLargestTotal(amounts: RankedAmount[]): RankedAmount | undefined {
   const candidates = amounts.filter(({ rank }) => rank !== AMOUNT_RANK.excluded);
   const largest = maxBy(candidates, ({ value }) => value);
   if (!largest) return undefined;
+
+  // A net total is the amount to pay only when no tax follows it.
+  const last = amounts.findLast(({ value, hasDecimals }) => value > 0 && hasDecimals);
   const labelled = candidates.find(
-    ({ value, rank }) => value === largest.value && rank === AMOUNT_RANK.possibleTotal,
+    (amount) =>
+      amount.value === largest.value &&
+      (amount.rank === AMOUNT_RANK.possibleTotal ||
+        (amount.rank === AMOUNT_RANK.netTotal && amount === last)),
   );
   if (labelled) return labelled;
 
@@ -71,8 +91,4 @@ function findAdjustedTotal(amounts: RankedAmount[], firstTotal: RankedAmount): R
 /** Every sum in which each value is added or subtracted, since bills often omit the minus sign. */
 function calculateSignedSums(values: number[]): number[] {
   return values.reduce((sums, value) => sums.flatMap((sum) => [sum + value, sum - value]), [0]);
-}
-
-function haveDifferentCurrencies(first: AmountMention, second: AmountMention): boolean {
-  return !!first.currency && !!second.currency && first.currency.value !== second.currency.value;
 }

@@ -1,13 +1,12 @@
 import type { IsoDate } from '../../domain/dates';
-import { MAX_NOTICE, MAX_TERM_MONTHS } from '../../domain/document';
+import { MAX_TERM_MONTHS } from '../../domain/document';
 import { countWholeMonths } from '../calendarDate';
 import { createMention, findIndexFrom, type Mention, type Span } from '../spans';
 import { getLeftLabelCells } from '../text/labelCells';
 import type { TermConcept } from '../text/lexicon';
-import { getLeadingSpan, getSentence } from '../text/sentences';
+import { getSentence } from '../text/sentences';
 import { getTerms, hasTerm, isPrecededBy } from '../text/terms';
 import type { DateMention, DurationMention, DurationTopic, ParsedText } from '../text/types';
-import type { SuggestedValues } from '../types';
 import type { Classification } from './classifyDocument';
 import { selectBest } from './selectBest';
 
@@ -32,7 +31,9 @@ export function extractMinimumTerm(
   { type }: Classification,
   startDate: DateMention | null,
 ): Mention<number> | null {
-  const [minimumTerm] = selectMonths(content, 'minimumTerm');
+  const minimumTerm = selectMonths(content, 'minimumTerm').find(
+    (months) => type === 'contract' || !isInContextOf(content, months, ['warranty']),
+  );
   if (minimumTerm) return minimumTerm;
 
   const lengths = selectMonths(content, 'length');
@@ -50,7 +51,12 @@ export function extractRenewal(
   content: ParsedText,
   minTermMonths: number | null,
 ): Mention<number> | null {
-  const [renewal] = selectMonths(content, 'renewal');
+  // A repair extends a warranty, which is no renewal.
+  const renewal = selectMonths(content, 'renewal').find(
+    (months) =>
+      isInContextOf(content, months, ['contractName']) ||
+      !isInContextOf(content, months, ['warranty']),
+  );
   if (renewal) return renewal;
 
   const isAboutRenewal = (term: Span): boolean => isInContextOf(content, term, ['renewal']);
@@ -66,22 +72,6 @@ export function extractRenewal(
   return noRenewal ? createMention(NO_RENEWAL, noRenewal) : null;
 }
 
-/** The first ordinary notice period. */
-export function extractNotice(content: ParsedText): Mention<SuggestedValues['notice']> | null {
-  const notice = selectBest(content.durations, (duration) => {
-    const { count, unit } = duration.value;
-    if (duration.topic !== 'notice' || count > MAX_NOTICE[unit]) return 0;
-    if (isPrecededBy(content, duration, 'after')) return 0;
-    if (hasTerm(content, getLeadingSpan(content, duration), 'specialNotice')) return 0;
-    return isInContextOf(content, duration, ['specialNotice'])
-      ? 0
-      : isInContextOf(content, duration, ['termination', 'renewal'])
-        ? 2
-        : 1;
-  });
-  return notice && createMention({ value: notice.value.count, unit: notice.value.unit }, notice);
-}
-
 function selectMonths(content: ParsedText, topic: DurationTopic): Mention<number>[] {
   return content.durations
     .filter((duration) => duration.topic === topic && isTermLength(content, duration))
@@ -94,7 +84,9 @@ function isTermLength(content: ParsedText, duration: DurationMention): boolean {
   const isTimeLimit = (['within', 'after', 'atMost'] as const).some((concept) =>
     isPrecededBy(content, duration, concept, concept === 'atMost' ? 1 : 0),
   );
-  return unit === 'months' && count <= MAX_TERM_MONTHS && !isTimeLimit;
+  // "Frühestens nach 12 Monaten kündbar" is a minimum term all the same.
+  const isLength = !isTimeLimit || isPrecededBy(content, duration, 'minimumTerm');
+  return unit === 'months' && count <= MAX_TERM_MONTHS && isLength;
 }
 
 function findEndDate(content: ParsedText, startDate: DateMention): Mention<IsoDate> | undefined {

@@ -23,7 +23,11 @@ const RANK = {
 /** "Bern, ", "Köln, den ", "St. Gallen, am ", "Lyon le ". */
 const PLACE =
   /(?:^|[,\t] ?)(?:\d{4,5} )?[A-ZÀ-Ü][^\d,:\t]{1,30}(?:,\s?(?:den|am|le|il|l[iì])?|\s(?:den|le|l[iì])),?\s?$/;
+const TOWN = /^[A-ZÀ-Ü][a-zß-ÿ-]{2,25} $/;
 const TIME = /^[\s,/-]{1,3}(?:um |a |at |ore )?\d\d?[:h] ?\d\d/;
+
+/** In characters. */
+const MAX_HEADING_LENGTH = 60;
 
 export function extractDocumentDate(
   content: ParsedText,
@@ -31,12 +35,19 @@ export function extractDocumentDate(
   today: IsoDate,
 ): DateMention | null {
   return selectBest(content.dates, (date) => {
-    if (date.rangePosition !== null) return RANK.none;
-    if (date.labels.length > 0) return rankLabelledDate(content, classification, date);
-    const rank = rankUnlabelledDate(content, classification, date);
+    const rank = rankDate(content, classification, date);
     // Without a label, a future date is more likely a deadline or an appointment.
-    return rank <= RANK.withTime && date.value > today ? RANK.none : rank;
+    if (date.labels.length === 0 && rank < RANK.dateline && date.value > today) return RANK.none;
+    // A dunning letter is more recent than the bill that it quotes.
+    return classification.isReminder && rank >= RANK.standalone ? Date.parse(date.value) : rank;
   });
+}
+
+function rankDate(content: ParsedText, classification: Classification, date: DateMention): number {
+  if (date.rangePosition !== null) return RANK.none;
+  return date.labels.length > 0
+    ? rankLabelledDate(content, classification, date)
+    : rankUnlabelledDate(content, classification, date);
 }
 
 function rankLabelledDate(
@@ -78,7 +89,11 @@ function rankUnlabelledDate(
 
   const [preposition] = selectTerms(content, leadingSpan, ['weekday', 'on']);
   const isFirstInLine = !hasWords(content, { ...leadingSpan, end: (preposition ?? date).start });
-  return isFirstInLine ? RANK.standalone : RANK.none;
+  if (isFirstInLine) return RANK.standalone;
+  const isAfterTown = TOWN.test(content.text.slice(leadingSpan.start, date.start));
+  return isAfterTown && selectWithin(content.terms, leadingSpan).length === 0
+    ? RANK.standalone
+    : RANK.none;
 }
 
 /** "Rechnung Nr. 17 vom 5. Januar", but not the "Lieferschein vom" that a bill cites. */
@@ -87,9 +102,14 @@ function isDateOfHeading(
   { heading }: Classification,
   date: DateMention,
 ): boolean {
-  if (!isPrecededBy(content, date, 'dated', 2)) return false;
-  const names = [getLeadingSpan(content, date), ...getLeftLabelCells(content, date)].flatMap(
-    (span) => selectTerms(content, span, DOCUMENT_NAMES),
+  const leadingSpan = getLeadingSpan(content, date);
+  if (
+    !isPrecededBy(content, date, 'dated', 2) ||
+    date.start - leadingSpan.start > MAX_HEADING_LENGTH
+  )
+    return false;
+  const names = [leadingSpan, ...getLeftLabelCells(content, date)].flatMap((span) =>
+    selectTerms(content, span, DOCUMENT_NAMES),
   );
   return names.some((name) => name.concept === (heading?.name.concept ?? 'billName'));
 }

@@ -71,10 +71,9 @@ function isRequestedPaymentDate(content: ParsedText, date: DateMention): boolean
     return false;
   }
   const sentence = getSentence(content, date);
-  if (hasTerm(content, sentence, 'paymentReceived') || hasTerm(content, sentence, 'termination')) {
+  if (selectTerms(content, sentence, ['paymentReceived', 'refund', 'termination']).length > 0)
     return false;
-  }
-  if (isPrecededBy(content, date, 'until', 1)) return isAboutPayment(content, date);
+  if (isPrecededBy(content, date, 'until', 2)) return isAboutPayment(content, date);
   return isPrecededBy(content, date, 'on') && hasTerm(content, sentence, 'fallsDue');
 }
 
@@ -99,6 +98,7 @@ function calculateTermEnds(content: ParsedText, docDate: IsoDate): Mention<IsoDa
 function isPaymentTerm(content: ParsedText, duration: DurationMention): boolean {
   const { count, unit } = duration.value;
   if (duration.topic !== 'payment' || isPrecededBy(content, duration, 'after')) return false;
+  if (hasTerm(content, getLeadingSpan(content, duration), 'refund')) return false;
   if (unit === 'days') return count <= MAX_TERM_DAYS;
   return count <= MAX_TERM_MONTHS && isPrecededBy(content, duration, 'within');
 }

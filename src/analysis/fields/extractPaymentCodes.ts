@@ -1,11 +1,6 @@
-import { countrySpecs } from 'ibantools';
+import { countrySpecs, validateIBAN, ValidationErrorsIBAN } from 'ibantools';
 
-import {
-  isQrIban,
-  isValidCreditorReference,
-  isValidIban,
-  isValidQrReference,
-} from '../../domain/paymentCodes';
+import { isQrIban, isValidCreditorReference, isValidQrReference } from '../../domain/paymentCodes';
 import { createMention, getMatchSpan, type Mention, type Span } from '../spans';
 import { findHeaderCell, getLeftLabelCells } from '../text/labelCells';
 import { getSentence } from '../text/sentences';
@@ -68,8 +63,15 @@ function readIban(text: string, start: number): Mention<string> | null {
   const printedText = text.slice(start, start + MAX_PRINTED_IBAN_LENGTH);
   const characters = Array.from(printedText.matchAll(/[A-Za-z\d]/g)).slice(0, length);
   const code = country + characters.slice(2).join('').toUpperCase();
-  const iban = listReadings(code).find(isValidIban);
+  const iban = listReadings(code).find(isReadCorrectly);
   return iban ? { value: iban, start, end: start + (characters.at(-1)?.index ?? 0) + 1 } : null;
+}
+
+/** Format and mod 97 prove the reading. National check digits are left for the form to report. */
+function isReadCorrectly(iban: string): boolean {
+  return validateIBAN(iban).errorCodes.every(
+    (code) => code === ValidationErrorsIBAN.WrongAccountBankBranchChecksum,
+  );
 }
 
 /** `code` has two letters and two check digits. Its body is tried as printed, then as digits. */

@@ -6,6 +6,7 @@ import { getLeadingSpan } from '../text/sentences';
 import { hasTerm, isFollowedBy, isPrecededBy } from '../text/terms';
 import type { DateMention, Duration, DurationMention, ParsedText } from '../text/types';
 import type { Classification } from './classifyDocument';
+import { isEndOfValidity } from './extractExpiryDate';
 import { selectBest } from './selectBest';
 
 /** The labelled date of the purchase, or else the date of the receipt, bill or certificate. */
@@ -34,7 +35,7 @@ export function extractWarrantyMonths(
   if (type !== 'warranty' || purchaseDate === null) return null;
 
   const endDate = content.dates.find(
-    ({ labels }) => labels.includes('endDate') || labels.includes('expiryDate'),
+    (date) => date.labels.includes('endDate') || isEndOfValidity(content, date),
   );
   const monthCount = endDate && countWholeMonths(purchaseDate, endDate.value);
   return monthCount && monthCount <= MAX_WARRANTY_MONTHS
@@ -54,13 +55,17 @@ function scoreWarrantyDuration(
   const isImplied =
     isWarrantyDocument &&
     (duration.topic === 'length' || (duration.topic === null && countsFromPurchase));
-  if (duration.topic !== 'warranty' && !isImplied) return 0;
+  const leadingSpan = getLeadingSpan(content, duration);
+  const isStated =
+    duration.topic === 'warranty' ||
+    (duration.topic === 'minimumTerm' && hasTerm(content, leadingSpan, 'warranty'));
+  if (!isStated && !isImplied) return 0;
 
   // "Within 30 days" is the time to report a defect.
   const isTimeLimit = isPrecededBy(content, duration, 'within');
   const isInDays = duration.value.unit === 'days';
   if ((isTimeLimit || isImplied) && monthCount < 6) return 0;
-  const isSpecial = hasTerm(content, getLeadingSpan(content, duration), 'specialWarranty');
+  const isSpecial = hasTerm(content, leadingSpan, 'specialWarranty');
   return isSpecial || isTimeLimit || isInDays ? 1 : 2;
 }
 

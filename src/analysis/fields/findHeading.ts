@@ -1,5 +1,3 @@
-import { median } from 'es-toolkit/math/median';
-
 import { getHeight } from '../layout/bounds';
 import type { Cell } from '../layout/types';
 import { selectWithin } from '../spans';
@@ -40,6 +38,7 @@ const MAX_NAME_OFFSET = 45;
 /** Short lines further down are section titles and table rows. */
 const MAX_PAGE_Y = 0.55;
 const MAX_RELATIVE_SIZE = 2;
+const SENTENCE_END = /[a-zß-ÿ]{3}[.!?]$/;
 
 export function findDocumentNames(content: ParsedText): Term[] {
   const range = { start: 0, end: content.text.length };
@@ -50,7 +49,6 @@ export function findDocumentNames(content: ParsedText): Term[] {
 
 /** Prefers a large, early line that starts with the name of a document. */
 export function findHeading(content: ParsedText, names: Term[]): Heading | null {
-  const lineHeight = median(content.cells.map(getHeight));
   const hasPaymentPart = content.termsByConcept.paymentPart !== undefined;
   const headings = names
     // The stub of a QR-bill is headed "Receipt".
@@ -59,7 +57,7 @@ export function findHeading(content: ParsedText, names: Term[]): Heading | null 
     .filter((heading) => isHeadingLine(content, heading));
 
   return selectBest(headings, ({ cell, name }) => {
-    const relativeSize = Math.min(getHeight(cell) / lineHeight, MAX_RELATIVE_SIZE);
+    const relativeSize = Math.min(getHeight(cell) / content.lineHeight, MAX_RELATIVE_SIZE);
     // A dunning letter also names the bill that it is about.
     const reminderBonus = name.concept === 'reminderName' ? 0.5 : 0;
     return 2 + relativeSize + reminderBonus - cell.pageY - (name.start - cell.start) / 100;
@@ -71,16 +69,18 @@ function isHeadingLine(content: ParsedText, { cell, name }: Heading): boolean {
   if (name.start - cell.start > MAX_NAME_OFFSET) return false;
   if (cell.rowIndex === 0) return true;
   const sentence = getSentence(content, name);
-  // "Garantie: 24 Monate" and "Abo 49.00" are line items.
-  const isLineItem =
-    selectWithin(content.durations, cell).length > 0 ||
-    content.rows[cell.rowIndex]?.some(
-      (other) =>
-        selectWithin(content.amounts, other).length > 0 &&
-        other.left >= cell.left &&
-        name.concept !== 'billName',
-    );
+  const isRunningText =
+    sentence.start < cell.start ||
+    sentence.end - cell.start > MAX_HEADING_LENGTH ||
+    SENTENCE_END.test(cell.text);
+  return !isRunningText && (name.concept === 'billName' || !isLineItem(content, cell));
+}
+
+/** "Garantie: 24 Monate", or "Abo" with a price at the end of its row. */
+function isLineItem(content: ParsedText, cell: Cell): boolean {
+  const lastCell = content.rows[cell.rowIndex]?.at(-1) ?? cell;
   return (
-    sentence.start >= cell.start && sentence.end - cell.start <= MAX_HEADING_LENGTH && !isLineItem
+    selectWithin(content.durations, cell).length > 0 ||
+    selectWithin(content.amounts, lastCell).length > 0
   );
 }

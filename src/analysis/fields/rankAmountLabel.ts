@@ -1,8 +1,15 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 
+import { findCellBelow } from '../layout/neighbors';
 import { findIndexFrom, selectWithin, type Span } from '../spans';
 import { CURRENCY_CONCEPTS } from '../text/findAmounts';
-import { findHeaderCell, getColumnOverlap, getLeftLabelCells, hasWords } from '../text/labelCells';
+import {
+  findHeaderCell,
+  getCell,
+  getColumnOverlap,
+  getLeftLabelCells,
+  hasWords,
+} from '../text/labelCells';
 import type { TermConcept } from '../text/lexicon';
 import { getLeadingSpan, getSentence } from '../text/sentences';
 import { hasTerm, selectTerms } from '../text/terms';
@@ -10,12 +17,13 @@ import type { ParsedText } from '../text/types';
 
 /** How surely a label names the amount to pay. */
 export const AMOUNT_RANK = {
-  paymentPart: 6,
-  amountDue: 5,
-  grandTotal: 4,
-  total: 3,
-  /** A net total, a bare "amount" or a column header. */
-  possibleTotal: 2,
+  paymentPart: 7,
+  amountDue: 6,
+  grandTotal: 5,
+  total: 4,
+  /** A bare "amount" or a column header. */
+  possibleTotal: 3,
+  netTotal: 2,
   unlabelled: 1,
   /** Tax, a discount, a deposit or another part of the total. */
   excluded: 0,
@@ -33,6 +41,8 @@ const LABEL_CONCEPTS: TermConcept[] = [
   'withoutDiscount',
 ];
 const MAX_LABEL_TOKEN_COUNT = 12;
+/** In line heights. */
+const MAX_ROW_GAP = 3;
 
 /** Ranks the label that stands before `amount`, to its left or over it. */
 export function rankAmountLabel(content: ParsedText, amount: Span, previous?: Span): number {
@@ -75,7 +85,7 @@ function rankLabel(content: ParsedText, { start, end }: Span): number {
   if (names.includes('tax') && !isNet) return AMOUNT_RANK.excluded;
   if (!names.some((concept) => TOTAL_NAMES.includes(concept))) return AMOUNT_RANK.unlabelled;
   if (names.includes('amountDue')) return AMOUNT_RANK.amountDue;
-  if (isNet) return AMOUNT_RANK.possibleTotal;
+  if (isNet) return AMOUNT_RANK.netTotal;
   const isGross = concepts.includes('withTax') || concepts.includes('tax');
   if (names.includes('grandTotal') || isGross) return AMOUNT_RANK.grandTotal;
   return names.includes('total') ? AMOUNT_RANK.total : AMOUNT_RANK.possibleTotal;
@@ -88,6 +98,7 @@ function rankHeader(content: ParsedText, amount: Span): number {
   const name = maxBy(names, (term) => getColumnOverlap(content, term, amount));
   if (!name) return AMOUNT_RANK.unlabelled;
   if (PART_NAMES.includes(name.concept)) return AMOUNT_RANK.excluded;
+  if (isTopOfColumn(content, amount)) return AMOUNT_RANK.unlabelled;
   if (name.concept === 'amountDue') return AMOUNT_RANK.amountDue;
   if (name.concept === 'grandTotal') return AMOUNT_RANK.total;
 
@@ -96,4 +107,9 @@ function rankHeader(content: ParsedText, amount: Span): number {
   );
   const isPaymentPart = isBesideCurrency && content.termsByConcept.creditorHeading !== undefined;
   return isPaymentPart ? AMOUNT_RANK.paymentPart : AMOUNT_RANK.possibleTotal;
+}
+
+function isTopOfColumn(content: ParsedText, amount: Span): boolean {
+  const below = findCellBelow(content.rows, getCell(content, amount), MAX_ROW_GAP);
+  return below !== undefined && selectWithin(content.amounts, below).length > 0;
 }

@@ -1,4 +1,7 @@
+import { median } from 'es-toolkit/math/median';
+
 import type { PageContent } from '../types';
+import { getHeight } from './bounds';
 import { deskewFragments } from './deskewFragments';
 import { groupIntoCells, groupIntoRows } from './groupFragments';
 import { joinCells } from './joinCells';
@@ -18,7 +21,8 @@ export function buildLayout(pages: readonly PageContent[]): Layout {
     .map((row, rowIndex) =>
       groupIntoCells(row).map((fragments, index) => createCell(fragments, rowIndex, index)),
     );
-  return joinCells(rows);
+  const { text, cells } = joinCells(rows);
+  return { text, cells, rows, lineHeight: median(cells.map(getHeight)) };
 }
 
 function createFragments(page: PageContent, pageIndex: number): Fragment[] {

@@ -4,6 +4,7 @@ import type { Fragment } from './types';
 /** Bounds the search on a page whose boxes all overlap. */
 const MAX_NEIGHBOR_COUNT = 40;
 /** In line heights. */
+const MAX_LEVEL_OFFSET = 0.35;
 const MAX_CENTER_OFFSET = 0.55;
 const MAX_WORD_GAP = 0.9;
 /** A fragment that is this much taller than another is a logo or rotated text. */
@@ -50,17 +51,30 @@ function findLeftNeighbor(
   fragment: Fragment,
   index: number,
 ): Fragment | undefined {
-  const maxOffset = getHeight(fragment);
+  const searchHeight = getHeight(fragment);
   let neighbor: Fragment | undefined;
+  let bestScore = -Infinity;
   for (const direction of [-1, 1]) {
     for (let distance = 1; distance <= MAX_NEIGHBOR_COUNT; distance++) {
       const candidate = sortedFragments[index + direction * distance];
-      if (!candidate || getOffset(candidate, fragment) > maxOffset) break;
-      if (neighbor && neighbor.right >= candidate.right) continue;
-      if (isLeftOf(candidate, fragment) && isOnSameLine(candidate, fragment)) neighbor = candidate;
+      if (!candidate || getOffset(candidate, fragment) > searchHeight) break;
+      if (!isLeftOf(candidate, fragment)) continue;
+      const score = scoreNeighbor(candidate, fragment);
+      if (score <= bestScore) continue;
+      neighbor = candidate;
+      bestScore = score;
     }
   }
   return neighbor;
+}
+
+/** The nearest of the level fragments wins. One that is half a line off is the second choice. */
+function scoreNeighbor(candidate: Fragment, fragment: Fragment): number {
+  const minHeight = Math.min(getHeight(candidate), getHeight(fragment));
+  const maxHeight = Math.max(getHeight(candidate), getHeight(fragment));
+  const offset = getOffset(candidate, fragment) / maxHeight;
+  if (offset > MAX_CENTER_OFFSET || maxHeight > minHeight * MAX_HEIGHT_RATIO) return -Infinity;
+  return candidate.right + (offset <= MAX_LEVEL_OFFSET ? 1 : 0);
 }
 
 function getOffset(first: Fragment, second: Fragment): number {
@@ -69,13 +83,6 @@ function getOffset(first: Fragment, second: Fragment): number {
 
 function isLeftOf(first: Fragment, second: Fragment): boolean {
   return first.left < second.left && first.right < second.left + getHeight(second);
-}
-
-function isOnSameLine(first: Fragment, second: Fragment): boolean {
-  const minHeight = Math.min(getHeight(first), getHeight(second));
-  const maxHeight = Math.max(getHeight(first), getHeight(second));
-  if (maxHeight > minHeight * MAX_HEIGHT_RATIO) return false;
-  return getOffset(first, second) <= maxHeight * MAX_CENTER_OFFSET;
 }
 
 function isNextWord(previous: Fragment, fragment: Fragment): boolean {

@@ -16,12 +16,14 @@ const HYPHENATED_END = /[a-zß-ÿ][-\u00ad]$/;
 /** Only running text fills a line of this many characters. */
 const FULL_LINE_LENGTH = 60;
 const COLUMN_LINE_LENGTH = 35;
+/** A line that is much shorter than the next one had room for more words. */
+const MIN_LENGTH_RATIO = 0.65;
 
 /**
  * Writes the cells into one text, and sets their `start` and `end`. A wrapped line directly follows
  * the line that it continues, so the sentences of side-by-side columns stay whole.
  */
-export function joinCells(rows: Cell[][]): Layout {
+export function joinCells(rows: Cell[][]): Pick<Layout, 'text' | 'cells'> {
   const writtenCells = new Set<Cell>();
   let text = '';
   let previous: Cell | undefined;
@@ -44,7 +46,7 @@ export function joinCells(rows: Cell[][]): Layout {
       line = next;
     }
   }
-  return { text, cells: [...writtenCells], rows };
+  return { text, cells: [...writtenCells] };
 }
 
 function findContinuation(rows: Cell[][], line: Cell): Cell | undefined {
@@ -60,11 +62,12 @@ function isTableCell(rows: Cell[][], cell: Cell): boolean {
 }
 
 function isWrapped(line: string, nextLine: string): boolean {
+  const isOpenEnded = OPEN_END.test(line);
   if (LOWER_CASE_START.test(nextLine)) return true;
-  if (!FIVE_WORDS.test(line) || LABEL_START.test(nextLine) || LIST_ITEM_START.test(nextLine)) {
+  if (LABEL_START.test(nextLine)) return false;
+  if (line.length >= FULL_LINE_LENGTH) return isOpenEnded || !LIST_ITEM_START.test(nextLine);
+  if (line.length < nextLine.length * MIN_LENGTH_RATIO || LIST_ITEM_START.test(nextLine))
     return false;
-  }
-  if (line.length >= FULL_LINE_LENGTH) return true;
-  const isAsLongAsNext = line.length >= nextLine.length * 0.8;
-  return isAsLongAsNext && (line.length >= COLUMN_LINE_LENGTH || OPEN_END.test(line));
+  const proseSigns = [isOpenEnded, FIVE_WORDS.test(line), line.length >= COLUMN_LINE_LENGTH];
+  return proseSigns.filter(Boolean).length >= 2;
 }

@@ -34,4 +34,6 @@ export interface Layout {
   cells: Cell[];
   /** The rows of all pages from top to bottom, each from left to right. */
   rows: Cell[][];
+  /** The median height of the cells. */
+  lineHeight: number;
 }

@@ -1,4 +1,4 @@
-import type { Mention, Span } from '../spans';
+import { type Mention, sliceAfter, sliceBefore, type Span } from '../spans';
 import { findHeaderCell, getCell, getLeftLabelCells } from './labelCells';
 import type { TermConcept } from './lexicon';
 import { getLeadingSpan, getSentence, getTrailingSpan } from './sentences';
@@ -21,18 +21,31 @@ const TOPICS_BY_KEYWORD: Partial<Record<TermConcept, DurationTopic | null>> = {
   payment: 'payment',
   withoutDiscount: 'payment',
   discount: 'payment',
+  otherTopic: 'other',
+  refund: 'other',
   // "Cancel after 12 months" states no notice period.
   termination: null,
   noRenewal: null,
-  otherTopic: null,
 };
 const KEYWORDS = Object.keys(TOPICS_BY_KEYWORD) as TermConcept[];
+/** Keywords that can directly follow their duration: "30 days' notice", "2 Jahre Garantie". */
+const ATTACHED_KEYWORDS: TermConcept[] = [
+  'minimumTerm',
+  'notice',
+  'warranty',
+  'withoutDiscount',
+  'discount',
+  'otherTopic',
+  'refund',
+];
 
 /** In tokens. */
 const MAX_ATTACHED_GAP = 3;
 const MAX_LENGTH_WORD_GAP = 6;
 /** In characters. */
 const MAX_LABEL_LENGTH = 45;
+const MAX_REMARK_LENGTH = 120;
+const PREVIOUS_SENTENCE_LENGTH = 160;
 
 interface DurationContext {
   duration: Span;
@@ -41,7 +54,7 @@ interface DurationContext {
   leadingSpan: Span;
   trailingSpan: Span;
   /** The keyword of the label to the left of the sentence or over it. */
-  label: Term | undefined;
+  label: TermConcept | undefined;
 }
 
 /** Gives each duration the topic that the words around it name. */
@@ -62,22 +75,32 @@ export function classifyDurations(
   });
 }
 
-function findTopic(content: IndexedText, context: DurationContext): DurationTopic | null {
-  const keyword = findNearestKeyword(content, context);
-  if (isFollowedBy(content, context.duration, 'beforeEnd')) {
-    return mentionsCancellation(content, context) ? 'notice' : null;
-  }
-  if (isFurtherPeriod(content, context)) return 'renewal';
-  if (keyword?.concept === 'otherTopic') return null;
-  if (isCancellationTimeLimit(content, context, keyword)) return 'notice';
-  if (keyword?.concept === 'length') return 'length';
-  return (keyword && TOPICS_BY_KEYWORD[keyword.concept]) ?? null;
+/** True when the sentence of `span`, or the text just before it, is about ending a contract. */
+export function isAboutCancellation(content: IndexedText, span: Span): boolean {
+  const sentence = getSentence(content, span);
+  const surroundings = { start: sentence.start - PREVIOUS_SENTENCE_LENGTH, end: sentence.end };
+  return hasTerm(content, surroundings, 'termination') || hasTerm(content, sentence, 'renewal');
 }
 
-function mentionsCancellation(content: IndexedText, { sentence, label }: DurationContext): boolean {
-  return (['termination', 'notice', 'renewal'] as const).some(
-    (concept) => hasTerm(content, sentence, concept) || label?.concept === concept,
-  );
+/** Set phrases come first, because the nearest keyword can belong to another part of the sentence. */
+function findTopic(content: IndexedText, context: DurationContext): DurationTopic | null {
+  const { duration, sentence } = context;
+  const topic = findTopicByKeyword(content, context);
+  if (isFollowedBy(content, includeRemark(content, duration), 'beforeEnd')) {
+    const isNotice =
+      topic === 'notice' ||
+      hasTerm(content, sentence, 'termination') ||
+      (topic !== 'payment' && topic !== 'other' && isAboutCancellation(content, duration));
+    return isNotice ? 'notice' : 'other';
+  }
+  if (isFurtherPeriod(content, context)) return 'renewal';
+  return topic !== 'other' && isCancellationTimeLimit(content, context, topic) ? 'notice' : topic;
+}
+
+/** Extends `span` over a parenthesis that directly follows it. */
+function includeRemark({ text }: IndexedText, span: Span): Span {
+  const [remark = ''] = /^ \([^)]*\)/.exec(sliceAfter(text, span, MAX_REMARK_LENGTH)) ?? [];
+  return { start: span.start, end: span.end + remark.length };
 }
 
 /** "Renews after the minimum term for a further 12 months". */
@@ -94,65 +117,104 @@ function isFurtherPeriod(content: IndexedText, { duration, sentence }: DurationC
 function isCancellationTimeLimit(
   content: IndexedText,
   { duration, sentence, label }: DurationContext,
-  keyword: Term | undefined,
+  keywordTopic: DurationTopic | null,
 ): boolean {
-  if (isPrecededBy(content, duration, 'timeLimit', 3)) {
-    return hasTerm(content, sentence, 'termination') && !isFollowedBy(content, duration, 'after');
-  }
-  if (keyword?.concept !== 'termination') return false;
-  if (keyword === label) return sentence.start === duration.start;
-  return content.text.slice(keyword.end, duration.start).trim().length <= 1;
+  if (label === 'termination' && sentence.start === duration.start) return true;
+  const followsColon = sliceBefore(content.text, duration, 2) === ': ';
+  if (followsColon && isPrecededBy(content, duration, 'termination', 1)) return true;
+  // A time limit of "14 days from delivery" is a right to withdraw.
+  if (isFollowedBy(content, duration, 'after')) return false;
+  const isTimeLimit =
+    isPrecededBy(content, duration, 'timeLimit', 3) || isFollowedBy(content, duration, 'timeLimit');
+  if (!isTimeLimit) return false;
+  return keywordTopic === null
+    ? isAboutCancellation(content, duration)
+    : hasTerm(content, sentence, 'termination');
 }
 
-function findNearestKeyword(content: IndexedText, context: DurationContext): Term | undefined {
+function findTopicByKeyword(content: IndexedText, context: DurationContext): DurationTopic | null {
   const { duration, leadingSpan, trailingSpan, label } = context;
   const leading = selectKeywords(content, leadingSpan).at(-1);
-  const leadingGap = leading ? countTokensBetween(content, leading, duration) : Infinity;
-  const [trailing] = selectKeywords(content, getClause(content, trailingSpan));
-  const trailingGap = trailing ? countTokensBetween(content, duration, trailing) : Infinity;
+  const [inClause] = selectKeywords(content, getFirstClause(content, trailingSpan));
+  if (inClause && isAttached(content, duration, inClause, leading))
+    return getTopic(inClause.concept);
 
-  // "30 days' written notice", "2 Jahre Garantie".
-  if (trailingGap <= MAX_ATTACHED_GAP && trailingGap < leadingGap) {
-    if (trailing?.concept !== 'termination' && trailing?.concept !== 'renewal') return trailing;
+  if (!leading && isPrecededBy(content, duration, 'termsLabel', 2)) return 'payment';
+
+  const leadingTopic = getTopic(leading?.concept);
+  if (!statesLength(content, context)) {
+    if (leading) return leadingTopic;
+    const trailingTopic = getTopic(selectKeywords(content, trailingSpan)[0]?.concept);
+    // German puts the verb last: "innert 30 Tagen, ohne Abzug, zu bezahlen".
+    const canTrail =
+      trailingTopic === 'payment' || trailingTopic === 'warranty' || trailingTopic === 'other';
+    return getTopic(label) ?? (canTrail ? trailingTopic : null);
   }
 
-  const lengthWord = selectTerms(content, leadingSpan, ['length']).at(-1);
-  const hasLengthWord =
-    lengthWord && countTokensBetween(content, lengthWord, duration) <= MAX_LENGTH_WORD_GAP;
-  const isLeadingTopic = leading?.concept !== 'termination' && leading?.concept !== 'payment';
-  if (leading && (isLeadingTopic || !hasLengthWord)) return leading;
-
-  const trailingTopic = trailing?.concept === 'renewal' ? undefined : trailing;
-  const [trailingLengthWord] = selectTerms(content, getClause(content, trailingSpan), ['length']);
-  if (hasLengthWord) return trailingTopic ?? (label?.concept === 'warranty' ? label : lengthWord);
-  return label ?? trailingTopic ?? trailingLengthWord;
+  // "For a period of two years" is the length of whatever the sentence is about.
+  const topics = [leadingTopic, getTopic(inClause?.concept), getTopic(label)];
+  if (leadingTopic !== null && leadingTopic !== 'payment') return leadingTopic;
+  return topics.find((topic) => topic === 'warranty' || topic === 'other') ?? 'length';
 }
 
-/** Leaves out the events that a period counts from: "after delivery", "nach Zahlung". */
+function getTopic(keyword: TermConcept | undefined): DurationTopic | null {
+  if (keyword === 'length') return 'length';
+  return (keyword && TOPICS_BY_KEYWORD[keyword]) ?? null;
+}
+
+function isAttached(content: IndexedText, duration: Span, keyword: Term, leading?: Term): boolean {
+  const gap = countTokensBetween(content, duration, keyword);
+  if (!ATTACHED_KEYWORDS.includes(keyword.concept) || gap > MAX_ATTACHED_GAP) return false;
+  return (
+    !leading ||
+    gap < countTokensBetween(content, leading, duration) ||
+    leading.concept === 'termination'
+  );
+}
+
+/** "Lasts two years", "a 12-month contract", "un bail de trois ans". */
+function statesLength(content: IndexedText, { duration, leadingSpan }: DurationContext): boolean {
+  if (isPrecededBy(content, duration, 'within', 3)) return false;
+  return (
+    (hasTerm(content, leadingSpan, 'length') &&
+      isPrecededBy(content, duration, 'length', MAX_LENGTH_WORD_GAP)) ||
+    isFollowedBy(content, duration, 'length', 1) ||
+    isPrecededBy(content, duration, 'contractName', 1) ||
+    isFollowedBy(content, duration, 'contractName')
+  );
+}
+
+/** Leaves out the events that a period counts from: "after delivery", "starts on delivery". */
 function selectKeywords(content: IndexedText, range: Span): Term[] {
   return selectTerms(content, range, KEYWORDS).filter(
     (term) =>
-      (term.concept !== 'otherTopic' && term.concept !== 'payment') ||
-      !isPrecededBy(content, term, 'after', 3),
+      term.concept !== 'otherTopic' ||
+      !(isPrecededBy(content, term, 'after', 3) || isPrecededBy(content, term, 'startDate', 4)),
   );
 }
 
 /** The start of `range`, up to the first comma or conjunction. */
-function getClause(content: IndexedText, range: Span): Span {
+function getFirstClause(content: IndexedText, range: Span): Span {
   const [conjunction] = selectTerms(content, range, ['conjunction', 'condition']);
   const end = conjunction?.start ?? range.end;
   const punctuationIndex = content.text.slice(range.start, end).search(/[,;] /);
   return { start: range.start, end: punctuationIndex < 0 ? end : range.start + punctuationIndex };
 }
 
-function findLabelKeyword(content: IndexedText, sentence: Span): Term | undefined {
-  if (getCell(content, sentence).start !== sentence.start) return undefined;
+function findLabelKeyword(content: IndexedText, sentence: Span): TermConcept | undefined {
   const firstLine = getCell(content, sentence);
-  return [getLeftLabelCells(content, firstLine)[0], findHeaderCell(content, firstLine)]
-    .filter((cell) => cell !== undefined)
-    .filter((cell) => cell.text.length <= MAX_LABEL_LENGTH && !/[a-z]{4}.*\d/i.test(cell.text))
-    .flatMap((cell) => [
+  if (firstLine.start !== sentence.start) return undefined;
+  for (const cell of [
+    getLeftLabelCells(content, firstLine)[0],
+    findHeaderCell(content, firstLine),
+  ]) {
+    if (!cell || cell.text.length > MAX_LABEL_LENGTH) continue;
+    const hasOwnValue = /[a-z]{4}.*\d/i.test(cell.text);
+    const [keyword] = [
       ...selectTerms(content, cell, KEYWORDS),
       ...selectTerms(content, cell, ['length']),
-    ])[0];
+    ];
+    if (keyword && !hasOwnValue) return keyword.concept;
+  }
+  return undefined;
 }

@@ -12,13 +12,14 @@ const DAY_MONTH_YEAR_PATTERNS = [
   /\b(\d\d?)\.(\d\d?)\.(\d\d)(?!\d|[.,]\d)/g,
   // Identity documents print "14 03 2031" and "14 MAR/MARS 31".
   /\b(\d\d)(?<!\d \d\d) (\d\d) ((?:19|20)\d\d)(?! ?\d)/g,
-  /\b(\d\d?)(?:er|st|nd|rd|th|[°º])?(?:\. ?| of |[ /-])?([a-z]{3,9})(?: ?\/ ?[a-z]{3,4})?\.?,?[ /-]?(\d{4}|\d\d)(?!\d|[.,:]\d)/g,
+  /\b(\d\d?)(?:er|st|nd|rd|th|[°º])?(?:\. ?|(?: day)? of |[ /-])?([a-z]{3,9})(?: ?\/ ?[a-z]{3,4})?\.?,?[ /-]?(\d{4}|\d\d)(?!\d|[.,:]\d)/g,
 ];
 const MONTH_DAY_YEAR_PATTERN = /\b([a-z]{3,9})\.? ?(\d\d?)(?:st|nd|rd|th)?(?: ?[,.] ?| )(\d{4})\b/g;
 const YEAR_MONTH_DAY_PATTERN = /\b(\d{4})(?<![a-z]-\d{4})[-/.](\d\d)[-/.](\d\d)(?!\d|[-/.]\d)/g;
 /** Month first in the United States, and day first elsewhere. */
 const REGIONAL_PATTERN = /\b(\d\d?)(?: ?\/ ?|-)(\d\d?)(?: ?\/ ?|-)(\d{4}|\d\d)(?!\d|[/.]\d)/g;
 
+const LETTER_O_AS_ZERO = /o(?=\d|[./]\d)(?<![a-z]o)/g;
 const US_STATE_AND_ZIP_CODE = /[a-z], [A-Z]{2} \d{5}(?:-\d{4})?$/m;
 /** Digits and a separator: what follows is the tail of a longer number. */
 const NUMBER_HEAD = /\d[./-]$/;
@@ -30,8 +31,9 @@ export function findDates(
   country: CountryCode,
   today: IsoDate,
 ): Mention<IsoDate>[] {
+  const repairedText = foldedText.replace(LETTER_O_AS_ZERO, '0');
   const matchDates = (pattern: RegExp, order: string): Mention<IsoDate>[] =>
-    Array.from(foldedText.matchAll(pattern)).flatMap((match) => {
+    Array.from(repairedText.matchAll(pattern)).flatMap((match) => {
       const getPart = (part: string): string => match[order.indexOf(part) + 1] ?? '';
       const date = parseDateParts(getPart('y'), getPart('m'), getPart('d'), today);
       return date ? createMention(date, getMatchSpan(match)) : [];

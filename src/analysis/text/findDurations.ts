@@ -8,7 +8,7 @@ import {
   type Span,
 } from '../spans';
 import type { TermConcept } from './lexicon';
-import { getTerms, isFollowedBy, isPrecededBy, type Term } from './terms';
+import { getTerms, hasTerm, isFollowedBy, isPrecededBy, type Term } from './terms';
 import type { Token } from './tokens';
 import type { Duration, IndexedText } from './types';
 
@@ -18,6 +18,7 @@ const UNIT_LENGTHS: [TermConcept, Duration][] = [
   ['months', { count: 1, unit: 'months' }],
   ['years', { count: 12, unit: 'months' }],
 ];
+const MAX_ADJECTIVE_COUNT = 2;
 /** "Net 30" and "2/10 n/30" state days without a unit. */
 const NET_DAYS =
   /\b(?:net[ -]?|n\/)(7|10|14|15|20|21|28|30|45|60|90)\b(?![.,']\d| ?[%€$£]| \d{3})/g;
@@ -62,13 +63,15 @@ function findNumberOfUnit(
 ): Mention<number> | null {
   const { tokens } = content;
   const unitIndex = findIndexFrom(tokens, unit.start);
-  const adjectiveCount = isPrecededBy(content, unit, 'unitAdjective') ? 1 : 0;
-  const numberBefore = readNumber(content, numberWords, tokens[unitIndex - 1 - adjectiveCount]);
+  const numberToken = tokens
+    .slice(Math.max(0, unitIndex - 1 - MAX_ADJECTIVE_COUNT), unitIndex)
+    .findLast((token) => !hasTerm(content, token, 'unitAdjective'));
+  const numberBefore = readNumber(content, numberWords, numberToken);
   if (numberBefore) return numberBefore;
 
-  const leadingUnits = getTerms(content, 'leadingUnit');
-  const canLead = leadingUnits[findIndexFrom(leadingUnits, unit.start)]?.start === unit.start;
-  return canLead ? readNumber(content, numberWords, tokens[unitIndex + 1]) : null;
+  return hasTerm(content, unit, 'leadingUnit')
+    ? readNumber(content, numberWords, tokens[unitIndex + 1])
+    : null;
 }
 
 /** The number in digits or words that ends with `token`. */

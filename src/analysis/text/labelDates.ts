@@ -64,7 +64,10 @@ function findLabelTerms(content: IndexedText, date: Span, previous: Span | undef
   const [leftCell] = getLeftLabelCells(content, date);
   const isBesideDate = leftCell && !(previous && previous.start > leftCell.end);
   const leftLabel = isBesideDate ? findFinalLabel(content, leftCell) : [];
-  return leftLabel.length > 0 ? leftLabel : findHeaderLabel(content, date);
+  // In a table, the cell on the left describes the row, and the header names the date.
+  const isOwnLabel = leftLabel.some(({ concept }) => concept !== 'otherDate');
+  const headerLabel = isOwnLabel ? [] : findHeaderLabel(content, date);
+  return headerLabel.length > 0 ? headerLabel : leftLabel;
 }
 
 /** The meanings of the label at the end of `range`. */
@@ -77,13 +80,16 @@ function findFinalLabel(content: IndexedText, range: Span): Term[] {
   if (gapLength > MAX_LABEL_GAP || /\d{3}|\d[./]\d/.test(content.text.slice(gap.start, gap.end))) {
     return [];
   }
-  if (last.concept !== 'date') return terms.filter((term) => term.start === last.start);
 
-  // The bare word "date" takes its meaning from its neighbors: "delivery date", "date de pose".
-  const qualifier = terms.at(-2);
-  if (qualifier && countTokensBetween(content, qualifier, last) <= 0) return [qualifier];
-  const isQualified = /^ [a-z' ]{5}/.test(content.foldedText.slice(gap.start, gap.end));
-  return [isQualified ? { ...last, concept: 'otherDate' } : last];
+  // Further words change what a label dates: "date de pose", "date de facture précédente".
+  const isQualified = /^ [a-z' ]{7}/.test(content.foldedText.slice(gap.start, gap.end));
+  if (isQualified && (last.concept === 'date' || last.concept === 'invoiceDate')) {
+    return [{ ...last, concept: 'otherDate' }];
+  }
+  const previous = terms.at(-2);
+  const isCompound =
+    last.concept === 'date' && previous && countTokensBetween(content, previous, last) <= 0;
+  return terms.filter((term) => term.start === (isCompound ? previous : last).start);
 }
 
 /** Text recognition can join the headers of a table into one cell; the one over the date counts. */

@@ -3,7 +3,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { buildLayout } from '../layout/buildLayout';
 import type { AnalysisInput } from '../types';
 import { classifyDurations } from './classifyDurations';
-import { findAmounts } from './findAmounts';
+import { findAmounts, findCurrencies } from './findAmounts';
 import { findDates } from './findDates';
 import { findDurations } from './findDurations';
 import { labelDates } from './labelDates';
@@ -27,10 +27,12 @@ export function parseText({ pages, country, today }: AnalysisInput): ParsedText 
     sentences: splitIntoSentences(layout.text, foldedText, tokens),
   };
   const dates = labelDates(content, findDates(content, country, today));
+  const currencies = findCurrencies(content);
   return {
     ...content,
     dates: dates.filter(({ labels }) => !labels.includes('birthDate')),
-    amounts: findAmounts(content),
+    currencies,
+    amounts: findAmounts(content, currencies),
     durations: classifyDurations(content, findDurations(content)),
   };
 }

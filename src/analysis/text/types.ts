@@ -26,6 +26,7 @@ export interface DateMention extends Mention<IsoDate> {
 export interface AmountMention extends Mention<MinorUnits> {
   /** The currency that is printed directly beside the number. */
   currency: Mention<Currency> | null;
+  hasDecimals: boolean;
 }
 
 export interface Duration {
@@ -35,7 +36,7 @@ export interface Duration {
 }
 
 export type DurationTopic =
-  'minimumTerm' | 'length' | 'renewal' | 'notice' | 'warranty' | 'payment';
+  'minimumTerm' | 'length' | 'renewal' | 'notice' | 'warranty' | 'payment' | 'other';
 
 export interface DurationMention extends Mention<Duration> {
   topic: DurationTopic | null;
@@ -44,6 +45,7 @@ export interface DurationMention extends Mention<Duration> {
 /** The input of every field extractor. */
 export interface ParsedText extends IndexedText {
   dates: DateMention[];
+  currencies: Mention<Currency>[];
   amounts: AmountMention[];
   durations: DurationMention[];
 }

@@ -39,6 +39,8 @@ interface Phrases {
   startDate: PhraseList;
   endDate: PhraseList;
   expiryDate: PhraseList;
+  /** Makes an "until" date in the same sentence an expiry date. */
+  valid: PhraseList;
   birthDate: PhraseList;
   otherDate: PhraseList;
 
@@ -56,6 +58,8 @@ interface Phrases {
 
   // Payment conditions.
   payment: PhraseList;
+  /** Means payment terms only directly before a number of days. */
+  termsLabel: PhraseList;
   /** Says that money is owed or collected on a date in the same sentence. */
   fallsDue: PhraseList;
   withoutDiscount: PhraseList;
@@ -63,7 +67,8 @@ interface Phrases {
   endOfMonth: PhraseList;
   immediately: PhraseList;
   paymentReceived: PhraseList;
-  instalment: PhraseList;
+  /** Money that goes to the customer. */
+  refund: PhraseList;
   /** Introduces the customer's own IBAN. */
   debtorAccount: PhraseList;
 
@@ -109,6 +114,9 @@ interface Phrases {
   beforeEnd: PhraseList;
   /** Marks a notice period that is not the customer's ordinary one. */
   specialNotice: PhraseList;
+  /** The two sides of a contract, as the subject of a sentence. */
+  provider: PhraseList;
+  customer: PhraseList;
   warranty: PhraseList;
   /** Marks a warranty that is not the product's main one. */
   specialWarranty: PhraseList;
@@ -124,6 +132,7 @@ interface Phrases {
   nameLabel: PhraseList;
   honorific: PhraseList;
   organization: PhraseList;
+  bank: PhraseList;
   contact: PhraseList;
   street: PhraseList;
   closing: PhraseList;

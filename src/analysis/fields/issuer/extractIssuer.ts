@@ -1,57 +1,48 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
-import { findCellAbove, getRightCell } from '../../layout/neighbors';
-import { getMatchSpan, type Mention } from '../../spans';
-import { getCell } from '../../text/labelCells';
+import { createMention, getMatchSpan, type Mention, selectWithin } from '../../spans';
 import { getSentence } from '../../text/sentences';
 import { hasTerm } from '../../text/terms';
 import type { ParsedText } from '../../text/types';
 import { selectBest } from '../selectBest';
-import {
-  findCreditorNames,
-  findLabelledNames,
-  findSignatureNames,
-  getLinesBelow,
-  isPartyLabel,
-} from './labelledNames';
-import { findCompanyNames, getNameKey, hasLegalForm, POSTAL_CODE, readLeadingName } from './names';
-
-/** Each kind of evidence counts once for a name, however often it occurs. */
-const EVIDENCE_SCORES = {
-  creditor: 12,
-  issuerLabel: 8,
-  senderLine: 4,
-  copyright: 4,
-  firstName: 3,
-  payee: 3,
-  domain: 3,
-  legalForm: 3,
-  contactDetails: 2,
-  signature: 2,
-  organization: 1.5,
-  footer: 1,
-  repeated: 1,
-  addressOnly: -1,
-  recipient: -10,
-};
-type Evidence = keyof typeof EVIDENCE_SCORES;
-
-interface Candidate extends Mention<string> {
-  evidence: Evidence[];
-}
+import { type Candidate, type Evidence, EVIDENCE_SCORES } from './evidence';
+import { findCreditorNames, findLabelledNames, findSignatureNames } from './labelledNames';
+import { findLineNames } from './lineNames';
+import { findCompanyNames, getNameKey, hasLegalForm, readLeadingName } from './names';
 
 const MIN_SCORE = 3;
-const MAX_LETTERHEAD_Y = 0.3;
-const MIN_FOOTER_Y = 0.88;
-const MAX_ADDRESS_LINE_COUNT = 6;
-const DOMAIN = /(?:@|www[., ]|\/\/(?!www))([a-z\d-]{3,40}) ?[.,]/g;
+const MAX_DOMAIN_COUNT = 10;
+const DOMAIN =
+  /(?:@|www[., ]|\/\/(?!www))([a-z\d-]{3,40}) ?[.,]|\s([a-z\d-]{3,40})\.(?:ch|li|de|at|fr|it|eu|com?|net|org)\b/g;
 const COPYRIGHT = /(?:©|copyright)(?: ?©)? ?\d{4}(?:-\d{4})? /g;
 
 /** The name with the most evidence of being the sender's. */
 export function extractIssuer(content: ParsedText): Mention<string> | null {
-  const addEvidence = (names: Mention<string>[], ...evidence: Evidence[]): Candidate[] =>
-    names.map((name) => ({ ...name, evidence }));
+  const domains = findDomains(content);
+  const candidates = findCandidates(content, domains);
+  const groups = Object.values(groupBy(candidates, ({ value }) => getNameKey(value)));
+  const names = groups.flatMap((occurrences) => {
+    const name = occurrences.find(({ value }) => hasLegalForm(value)) ?? occurrences[0];
+    if (!name) return [];
+    const score = sumBy(
+      collectEvidence(content, name, occurrences, domains),
+      (kind) => EVIDENCE_SCORES[kind],
+    );
+    return score >= MIN_SCORE ? { ...name, score } : [];
+  });
+  const best = selectBest(names, ({ score }) => score);
+  if (!best || hasLegalForm(best.value)) return best;
+
+  // A logo shows the brand, and the small print the company's full name.
+  const brandKey = getNameKey(best.value);
+  return (
+    names.find(({ value }) => hasLegalForm(value) && getNameKey(value).includes(brandKey)) ?? best
+  );
+}
+
+function findCandidates(content: ParsedText, domains: string[]): Candidate[] {
   const candidates = [
     ...addEvidence(findCreditorNames(content), 'creditor'),
     ...addEvidence(findLabelledNames(content, 'issuerLabel'), 'issuerLabel'),
@@ -62,71 +53,49 @@ export function extractIssuer(content: ParsedText): Mention<string> | null {
     ...addEvidence(findCopyrightHolders(content), 'copyright'),
   ];
   const candidateEnds = new Set(candidates.map(({ end }) => end));
-  const otherCompanies = findCompanyNames(content).filter(({ end }) => !candidateEnds.has(end));
-
-  const domains = Array.from(content.foldedText.matchAll(DOMAIN), ([, name = '']) =>
-    getNameKey(name),
-  ).slice(0, 10);
-  const groups = Object.values(
-    groupBy(
-      [...candidates, ...addEvidence(otherCompanies)],
-      ({ value }) => `name:${getNameKey(value)}`,
-    ),
-  );
-  const bestGroup = selectBest(groups, (group) => {
-    const score = scoreName(content, group, domains);
-    return score >= MIN_SCORE ? score : 0;
-  });
-  return bestGroup?.find(({ value }) => hasLegalForm(value)) ?? bestGroup?.[0] ?? null;
+  const namesInText = [...findCompanyNames(content), ...findBrandNames(content, domains)];
+  return [...candidates, ...addEvidence(namesInText.filter(({ end }) => !candidateEnds.has(end)))];
 }
 
-function scoreName(content: ParsedText, occurrences: Candidate[], domains: string[]): number {
-  const evidence = new Set(occurrences.flatMap((occurrence) => occurrence.evidence));
-  for (const name of occurrences) {
-    const key = getNameKey(name.value);
-    if (hasLegalForm(name.value)) evidence.add('legalForm');
-    if (hasTerm(content, name, 'organization')) evidence.add('organization');
-    if (domains.some((domain) => key.includes(domain) || domain.includes(key)))
-      evidence.add('domain');
-    if (name.end !== occurrences[0]?.end) evidence.add('repeated');
-  }
-  return sumBy([...evidence], (kind) => EVIDENCE_SCORES[kind]);
+function addEvidence(names: Mention<string>[], ...evidence: Evidence[]): Candidate[] {
+  return names.map((name) => ({ ...name, evidence }));
 }
 
-/** The names that start a line outside running text, with the evidence of their position. */
-function findLineNames(content: ParsedText): Candidate[] {
-  return content.cells
-    .filter((cell) => getSentence(content, cell).start === cell.start)
-    .flatMap((cell) => readLeadingName(content, cell) ?? [])
-    .filter((name) => !isPartyLabel(content, name))
-    .map((name, index) => ({ ...name, evidence: collectPositionEvidence(content, name, index) }));
-}
-
-function collectPositionEvidence(
+function collectEvidence(
   content: ParsedText,
   name: Mention<string>,
-  index: number,
+  occurrences: Candidate[],
+  domains: string[],
 ): Evidence[] {
-  const cell = getCell(content, name);
-  const evidence: Evidence[] = [];
-  if (index === 0 && cell.pageY <= MAX_LETTERHEAD_Y) evidence.push('firstName');
-  if (cell.pageY >= MIN_FOOTER_Y) evidence.push('footer');
-  if (POSTAL_CODE.test(content.text.slice(name.end, cell.end))) return [...evidence, 'senderLine'];
+  const evidence = uniq(occurrences.flatMap((occurrence) => occurrence.evidence));
+  if (hasLegalForm(name.value)) evidence.push('legalForm');
+  if (occurrences.some(({ end }) => end !== name.end)) evidence.push('repeated');
+  if (hasTerm(content, name, 'organization')) evidence.push('organization');
+  if (hasTerm(content, name, 'bank') && !evidence.includes('firstName')) evidence.push('bank');
 
-  const linesBelow = getLinesBelow(content, cell, MAX_ADDRESS_LINE_COUNT);
-  const neighbors = [findCellAbove(content.rows, cell, 1.5), ...linesBelow.slice(0, 2)];
-  const postalCodeIndex = linesBelow.findIndex((line) => POSTAL_CODE.test(line.text));
-  const isAddress = postalCodeIndex >= 0 && postalCodeIndex <= 3;
-  const hasHonorific = neighbors
-    .slice(0, postalCodeIndex + 1)
-    .some((line) => line && hasTerm(content, line, 'honorific'));
-  if (isAddress && hasHonorific && index > 0) return [...evidence, 'recipient'];
-
-  const contactLines = linesBelow.slice(0, isAddress ? postalCodeIndex + 3 : 2);
-  if (contactLines.some((line) => hasTerm(content, line, 'contact')))
-    evidence.push('contactDetails');
-  else if (isAddress && index > 0) evidence.push('addressOnly');
+  const key = getNameKey(name.value);
+  const longWords = selectWithin(content.tokens, name).filter(({ text }) => text.length >= 5);
+  if (domains.some((domain) => key.includes(domain) || domain.startsWith(key))) {
+    evidence.push('domain');
+  } else if (longWords.some(({ text }) => domains.some((domain) => domain.includes(text)))) {
+    evidence.push('wordOfDomain');
+  }
   return evidence;
+}
+
+function findDomains({ foldedText }: ParsedText): string[] {
+  const names = Array.from(foldedText.matchAll(DOMAIN), (match) =>
+    getNameKey(match[1] ?? match[2] ?? ''),
+  );
+  return uniq(names.filter(Boolean)).slice(0, MAX_DOMAIN_COUNT);
+}
+
+/** Capitalized words that are also the name of a domain. */
+function findBrandNames({ text, tokens }: ParsedText, domains: string[]): Mention<string>[] {
+  return tokens
+    .filter((token) => domains.includes(token.text))
+    .map((token) => createMention(text.slice(token.start, token.end), token))
+    .filter(({ value }) => /^[A-ZÀ-Ü]/.test(value));
 }
 
 function findCopyrightHolders(content: ParsedText): Mention<string>[] {

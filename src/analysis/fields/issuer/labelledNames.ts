@@ -4,7 +4,7 @@ import type { Mention, Span } from '../../spans';
 import { getCell } from '../../text/labelCells';
 import type { TermConcept } from '../../text/lexicon';
 import { getSentence } from '../../text/sentences';
-import { getTerms, hasTerm, isPrecededBy, selectTerms } from '../../text/terms';
+import { getTerms, hasTerm, selectTerms } from '../../text/terms';
 import type { ParsedText } from '../../text/types';
 import { readLeadingName } from './names';
 
@@ -16,7 +16,7 @@ const MAX_SECTION_LINE_COUNT = 4;
 const LABEL_TAIL = /^(?:\s?[/(][^:]{1,30})?\s?(?::|$)/;
 const ACCOUNT_NUMBER = /(?:\d ?){8}/;
 
-export function getLinesBelow({ rows }: ParsedText, cell: Cell, maxCount: number): Cell[] {
+function getLinesBelow({ rows }: ParsedText, cell: Cell, maxCount: number): Cell[] {
   return followCells(cell, maxCount, (line) => findCellBelow(rows, line, MAX_LINE_GAP));
 }
 

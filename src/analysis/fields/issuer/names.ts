@@ -8,11 +8,9 @@ import type { ParsedText } from '../../text/types';
 import { DOCUMENT_NAMES } from '../findHeading';
 
 const LEGAL_FORM =
-  /\b(?:(?:GmbH|GMBH|AG|SE) ?& ?C[Oo]\.? ?KG|g?GmbH|GMBH|mbH|AG|KG|OHG|GbR|UG|SE|eG|e\. ?[VKU]\.|a\. ?G\.|S[aà]rl|S\.?[AÀà]\.?[Rr]\.?[Ll]\.?|SASU?|S\.[Aa]\.[Ss]\.?|SA|S\.A\.?|EURL|SCI|Sagl|SAGL|[Ss]\.?[Rr]\.?[LlI]\.?(?:[Ss]\.?)?|SPA|SpA|[Ss]\.[Pp]\.[Aa]\.?|S\.?[Nn]\.?[Cc]\.?|Ltd\.?|LTD\.?|Limited(?! [Ww]arranty)|LL[CP]|PLC|[Pp]lc|Inc\.?|INC\.?|Corp\.?|Corporation|[BN]\.V\.|BV)(?![\wÀ-ÿ])/g;
+  /\b(?:(?:GmbH|GMBH|AG|SE) ?& ?C[Oo]\.? ?KG|g?GmbH|GMBH|mbH|AG|KG|OHG|GbR|UG|SE|eG|e\. ?[VKU]\.|a\. ?G\.?|S[aà]rl|S\.?[AÀà]\.?[Rr]\.?[Ll]\.?|SASU?|S\.[Aa]\.[Ss]\.?|SA|S\.A\.?|EURL|SCI|Sagl|SAGL|[Ss]\.?[Rr]\.?[LlI]\.?(?:[Ss]\.?)?|SPA|SpA|[Ss]\.[Pp]\.[Aa]\.?|S\.?[Nn]\.?[Cc]\.?|Ltd\.?|LTD\.?|Limited(?! [Ww]arranty)|LL[CP]|PLC|[Pp]lc|Inc\.?|INC\.?|Corp\.?|Corporation|[BN]\.V\.|BV)(?![\wÀ-ÿ])/g;
 /** What separates a name from the address or remark that follows it on the same line. */
 const NAME_END = /\s?[|·•●»(]|\s[-–—+*]\s?|[,;](?! ?(?:Inc|LLC|Ltd|S\.A))/;
-export const POSTAL_CODE =
-  /(?:^|[\s,-])\d{4,5},? (?:- )?[A-ZÀ-Ü][A-Za-zÀ-ÿ]|\b[A-Z]{2} \d{5}\b|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/;
 const NAME_CHARACTERS = /^[A-Za-zÀ-ž\d&][A-Za-zÀ-ž\d&.,'’/+ -]*$/;
 const NAME_WORD = /^(?:[A-ZÀ-Ü][^,:;()]*|&|\+)$/;
 
