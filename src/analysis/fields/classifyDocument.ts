@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { DocumentType } from '../../domain/document';
 import type { TermConcept } from '../text/lexicon';
-import { getSentence } from '../text/sentences';
+import { isInRunningText } from '../text/sentences';
 import { getTerms } from '../text/terms';
 import type { DurationTopic, ParsedText } from '../text/types';
 import { findPrintedDueDates } from './extractDueDate';
@@ -23,7 +23,6 @@ const HEADING_SCORE = 6;
 /** The score that a type needs to reach `MIN_CONFIDENCE` without a rival. */
 const UNCERTAINTY_SCORE = 1.5;
 /** In characters. */
-const MAX_LABEL_LENGTH = 60;
 const MIN_LETTER_LENGTH = 150;
 
 export function classifyDocument(content: ParsedText): Classification {
@@ -72,16 +71,18 @@ function dampenCount(count: number): number {
 /** How many of `concepts` occur outside running text: a contract talks about totals and tax too. */
 function countLabels(content: ParsedText, concepts: TermConcept[]): number {
   return concepts.filter((concept) =>
-    getTerms(content, concept).some((term) => {
-      const { start, end } = getSentence(content, term);
-      return end - start <= MAX_LABEL_LENGTH;
-    }),
+    getTerms(content, concept).some((term) => !isInRunningText(content, term)),
   ).length;
 }
 
-function isPlainLetter({ text, amounts, durations }: ParsedText): boolean {
-  const hasDeadline = durations.some(({ topic }) => topic !== null && topic !== 'length');
-  return text.length >= MIN_LETTER_LENGTH && amounts.length === 0 && !hasDeadline;
+/** Text without a price list, and without a period that would need a reminder. */
+function isPlainLetter(content: ParsedText): boolean {
+  const { text, amounts, durations } = content;
+  const hasPrices = amounts.some((amount) => !isInRunningText(content, amount));
+  const hasDeadline = durations.some(
+    ({ topic }) => topic !== null && topic !== 'length' && topic !== 'other',
+  );
+  return text.length >= MIN_LETTER_LENGTH && !hasPrices && !hasDeadline;
 }
 
 function chooseType(

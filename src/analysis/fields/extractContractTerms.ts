@@ -2,10 +2,9 @@ import type { IsoDate } from '../../domain/dates';
 import { MAX_TERM_MONTHS } from '../../domain/document';
 import { countWholeMonths } from '../calendarDate';
 import { createMention, findIndexFrom, type Mention, type Span } from '../spans';
-import { getLeftLabelCells } from '../text/labelCells';
-import type { TermConcept } from '../text/lexicon';
-import { getSentence } from '../text/sentences';
-import { getTerms, hasTerm, isPrecededBy } from '../text/terms';
+import { convertToMonths } from '../text/findDurations';
+import { isInContextOf } from '../text/labelCells';
+import { getTerms, isFollowedBy, isPrecededBy } from '../text/terms';
 import type { DateMention, DurationMention, DurationTopic, ParsedText } from '../text/types';
 import type { Classification } from './classifyDocument';
 import { selectBest } from './selectBest';
@@ -51,16 +50,20 @@ export function extractRenewal(
   content: ParsedText,
   minTermMonths: number | null,
 ): Mention<number> | null {
-  // A repair extends a warranty, which is no renewal.
+  // Warranties and time limits are extended too.
   const renewal = selectMonths(content, 'renewal').find(
     (months) =>
-      isInContextOf(content, months, ['contractName']) ||
-      !isInContextOf(content, months, ['warranty']),
+      isInContextOf(content, months, ['contractName', 'termination']) ||
+      !isInContextOf(content, months, ['warranty', 'timeLimit']),
   );
   if (renewal) return renewal;
 
   const isAboutRenewal = (term: Span): boolean => isInContextOf(content, term, ['renewal']);
-  const sameLength = getTerms(content, 'sameLength').find(isAboutRenewal);
+  const sameLength = getTerms(content, 'same')
+    .filter(
+      (term) => isFollowedBy(content, term, 'length') || isPrecededBy(content, term, 'length'),
+    )
+    .find(isAboutRenewal);
   if (sameLength) return minTermMonths === null ? null : createMention(minTermMonths, sameLength);
 
   const indefinite = getTerms(content, 'indefinite').find(isAboutRenewal);
@@ -74,29 +77,28 @@ export function extractRenewal(
 
 function selectMonths(content: ParsedText, topic: DurationTopic): Mention<number>[] {
   return content.durations
-    .filter((duration) => duration.topic === topic && isTermLength(content, duration))
-    .map((duration) => createMention(duration.value.count, duration));
+    .filter(({ value }) => value.unit === 'months' || topic !== 'length')
+    .filter((duration) => duration.topic === topic && !isTimeLimit(content, duration))
+    .map((duration) => createMention(convertToMonths(duration.value), duration))
+    .filter(({ value }) => Number.isInteger(value) && value <= MAX_TERM_MONTHS);
 }
 
-/** "Within", "after" and "at most" introduce time limits, not the length of a term. */
-function isTermLength(content: ParsedText, duration: DurationMention): boolean {
-  const { count, unit } = duration.value;
-  const isTimeLimit = (['within', 'after', 'atMost'] as const).some((concept) =>
-    isPrecededBy(content, duration, concept, concept === 'atMost' ? 1 : 0),
-  );
+/** "Within a year", "at most a year" and "a year after termination" are not the length of a term. */
+function isTimeLimit(content: ParsedText, duration: DurationMention): boolean {
   // "Frühestens nach 12 Monaten kündbar" is a minimum term all the same.
-  const isLength = !isTimeLimit || isPrecededBy(content, duration, 'minimumTerm');
-  return unit === 'months' && count <= MAX_TERM_MONTHS && isLength;
+  if (isPrecededBy(content, duration, 'minimumTerm')) return false;
+  if (isPrecededBy(content, duration, 'within') || isPrecededBy(content, duration, 'after'))
+    return true;
+  if (duration.topic === 'renewal') return false;
+  const isAfterEnd =
+    isFollowedBy(content, duration, 'after') &&
+    (isFollowedBy(content, duration, 'termination', 3) ||
+      isFollowedBy(content, duration, 'endDate', 3));
+  return isAfterEnd || isPrecededBy(content, duration, 'atMost', 1);
 }
 
 function findEndDate(content: ParsedText, startDate: DateMention): Mention<IsoDate> | undefined {
   const { dates } = content;
   if (startDate.rangePosition === 'start') return dates[findIndexFrom(dates, startDate.end)];
   return dates.find(({ labels }) => labels.includes('endDate') || labels.includes('expiryDate'));
-}
-
-function isInContextOf(content: ParsedText, span: Span, concepts: TermConcept[]): boolean {
-  return [getSentence(content, span), ...getLeftLabelCells(content, span).slice(0, 1)].some(
-    (range) => concepts.some((concept) => hasTerm(content, range, concept)),
-  );
 }

@@ -1,9 +1,10 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
+import { partition } from 'es-toolkit/array/partition';
 
 import { addDays, addMonths, getMonthStart, type IsoDate, isDateInRange } from '../../domain/dates';
 import { createMention, type Mention, selectWithin, type Span } from '../spans';
 import { findHeaderCell, getLeftLabelCells } from '../text/labelCells';
-import { getLeadingSpan, getSentence } from '../text/sentences';
+import { getLeadingSpan, getSentence, isInRunningText } from '../text/sentences';
 import { getTerms, hasTerm, isFollowedBy, isPrecededBy, selectTerms } from '../text/terms';
 import type { DateMention, DurationMention, ParsedText } from '../text/types';
 import type { Classification } from './classifyDocument';
@@ -34,12 +35,14 @@ export function extractDueDate(
   );
 }
 
+/** In reading order, but the fields of a form come before running text. */
 export function findPrintedDueDates(content: ParsedText): DateMention[] {
-  const labelledDates = content.dates.filter(
-    (date) => date.labels.includes('dueDate') && date.rangePosition === null,
+  const dueDates = content.dates.filter(
+    (date) =>
+      date.rangePosition === null &&
+      (date.labels.includes('dueDate') || isRequestedPaymentDate(content, date)),
   );
-  const requestedDates = content.dates.filter((date) => isRequestedPaymentDate(content, date));
-  return [...labelledDates, ...requestedDates];
+  return partition(dueDates, (date) => !isInRunningText(content, date)).flat();
 }
 
 /** The first deadline without a discount. Of several in one sentence, that is the latest. */
@@ -67,9 +70,7 @@ export function selectNetDeadline(
 
 /** "Bitte überweisen Sie den Betrag bis …", "wird am … abgebucht". */
 function isRequestedPaymentDate(content: ParsedText, date: DateMention): boolean {
-  if (date.rangePosition !== null || date.labels.some((label) => label !== 'otherDate')) {
-    return false;
-  }
+  if (date.labels.some((label) => label !== 'otherDate')) return false;
   const sentence = getSentence(content, date);
   if (selectTerms(content, sentence, ['paymentReceived', 'refund', 'termination']).length > 0)
     return false;

@@ -2,8 +2,7 @@ import { countrySpecs, validateIBAN, ValidationErrorsIBAN } from 'ibantools';
 
 import { isQrIban, isValidCreditorReference, isValidQrReference } from '../../domain/paymentCodes';
 import { createMention, getMatchSpan, type Mention, type Span } from '../spans';
-import { findHeaderCell, getLeftLabelCells } from '../text/labelCells';
-import { getSentence } from '../text/sentences';
+import { findHeaderCell, isInContextOf } from '../text/labelCells';
 import { hasTerm } from '../text/terms';
 import type { ParsedText } from '../text/types';
 import { selectBest } from './selectBest';
@@ -89,7 +88,7 @@ function restoreDigits(text: string): string {
 
 /** A direct debit notice prints the customer's own account. */
 function isDebtorAccount(content: ParsedText, iban: Span): boolean {
-  return [getSentence(content, iban), ...getLeftLabelCells(content, iban).slice(0, 1)].some(
-    (span) => hasTerm(content, span, 'debtorAccount'),
-  );
+  const header = findHeaderCell(content, iban);
+  const spans = header?.text.endsWith(':') ? [iban, header] : [iban];
+  return spans.some((span) => isInContextOf(content, span, ['debtorAccount']));
 }

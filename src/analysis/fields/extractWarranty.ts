@@ -2,12 +2,16 @@ import type { IsoDate } from '../../domain/dates';
 import { MAX_WARRANTY_MONTHS } from '../../domain/document';
 import { countWholeMonths } from '../calendarDate';
 import { createMention, type Mention } from '../spans';
-import { getLeadingSpan } from '../text/sentences';
-import { hasTerm, isFollowedBy, isPrecededBy } from '../text/terms';
-import type { DateMention, Duration, DurationMention, ParsedText } from '../text/types';
+import { convertToMonths } from '../text/findDurations';
+import { getLeadingSpan, getSentence } from '../text/sentences';
+import { hasTerm, isFollowedBy, isPrecededBy, selectTerms } from '../text/terms';
+import type { DateMention, DurationMention, ParsedText } from '../text/types';
 import type { Classification } from './classifyDocument';
 import { isEndOfValidity } from './extractExpiryDate';
 import { selectBest } from './selectBest';
+
+const RANK = { main: 2, secondary: 1, none: 0 };
+const MIN_IMPLIED_MONTHS = 12;
 
 /** The labelled date of the purchase, or else the date of the receipt, bill or certificate. */
 export function extractPurchaseDate(
@@ -29,7 +33,7 @@ export function extractWarrantyMonths(
   purchaseDate: IsoDate | null,
 ): Mention<number> | null {
   const duration = selectBest(content.durations, (candidate) =>
-    scoreWarrantyDuration(content, candidate, type === 'warranty'),
+    rankWarrantyDuration(content, candidate, type === 'warranty'),
   );
   if (duration) return createMention(convertToMonths(duration.value), duration);
   if (type !== 'warranty' || purchaseDate === null) return null;
@@ -43,34 +47,41 @@ export function extractWarrantyMonths(
     : null;
 }
 
-function scoreWarrantyDuration(
+function rankWarrantyDuration(
   content: ParsedText,
   duration: DurationMention,
   isWarrantyDocument: boolean,
 ): number {
   const monthCount = convertToMonths(duration.value);
-  if (!Number.isInteger(monthCount) || monthCount > MAX_WARRANTY_MONTHS) return 0;
+  if (!Number.isInteger(monthCount) || monthCount > MAX_WARRANTY_MONTHS) return RANK.none;
 
-  const countsFromPurchase = isFollowedBy(content, duration, 'purchaseDate', 6);
-  const isImplied =
-    isWarrantyDocument &&
-    (duration.topic === 'length' || (duration.topic === null && countsFromPurchase));
-  const leadingSpan = getLeadingSpan(content, duration);
-  const isStated =
-    duration.topic === 'warranty' ||
-    (duration.topic === 'minimumTerm' && hasTerm(content, leadingSpan, 'warranty'));
-  if (!isStated && !isImplied) return 0;
-
+  const isSpecial = hasTerm(content, getLeadingSpan(content, duration), 'specialWarranty');
   // "Within 30 days" is the time to report a defect.
-  const isTimeLimit = isPrecededBy(content, duration, 'within');
-  const isInDays = duration.value.unit === 'days';
-  if ((isTimeLimit || isImplied) && monthCount < 6) return 0;
-  const isSpecial = hasTerm(content, leadingSpan, 'specialWarranty');
-  return isSpecial || isTimeLimit || isInDays ? 1 : 2;
+  if (duration.topic === 'warranty' && !isPrecededBy(content, duration, 'within')) {
+    return isSpecial || duration.value.unit === 'days' ? RANK.secondary : RANK.main;
+  }
+  if (monthCount < MIN_IMPLIED_MONTHS || isPrecededBy(content, duration, 'after')) return RANK.none;
+  return impliesWarranty(content, duration, isWarrantyDocument) ? RANK.secondary : RANK.none;
 }
 
-/** A 90-day warranty lasts 3 months, and a 365-day warranty 12. */
-function convertToMonths({ count, unit }: Duration): number {
-  if (unit === 'months') return count;
-  return count % 365 === 0 ? (count / 365) * 12 : count / 30;
+/** "The seller is liable for defects for two years", or "Duration: 2 years" on a certificate. */
+function impliesWarranty(
+  content: ParsedText,
+  duration: DurationMention,
+  isWarrantyDocument: boolean,
+): boolean {
+  const { topic } = duration;
+  if (topic === 'warranty') return true;
+  if (topic !== null && topic !== 'length' && topic !== 'minimumTerm') return false;
+  const sentence = getSentence(content, duration);
+  if (hasTerm(content, sentence, 'defect')) return true;
+  if (
+    selectTerms(content, sentence, ['warranty', 'otherTopic']).some(
+      ({ concept }) => concept === 'warranty',
+    )
+  )
+    return true;
+  return (
+    isWarrantyDocument && (topic !== null || isFollowedBy(content, duration, 'purchaseDate', 6))
+  );
 }

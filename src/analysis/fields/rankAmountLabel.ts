@@ -82,7 +82,10 @@ function rankLabel(content: ParsedText, { start, end }: Span): number {
   const isNet = names.includes('withoutTax');
 
   if (concepts.includes('discount') || names.includes('otherAmount')) return AMOUNT_RANK.excluded;
-  if (names.includes('tax') && !isNet) return AMOUNT_RANK.excluded;
+  if (names.includes('tax') && !isNet) {
+    // "Tax payable" is the whole amount on a tax bill.
+    return names.includes('amountDue') ? AMOUNT_RANK.possibleTotal : AMOUNT_RANK.excluded;
+  }
   if (!names.some((concept) => TOTAL_NAMES.includes(concept))) return AMOUNT_RANK.unlabelled;
   if (names.includes('amountDue')) return AMOUNT_RANK.amountDue;
   if (isNet) return AMOUNT_RANK.netTotal;

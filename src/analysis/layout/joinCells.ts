@@ -8,6 +8,8 @@ const MAX_INDENT = 2.5;
 
 const FIVE_WORDS = /^(?:\S{1,40} ){4}\S/;
 const LOWER_CASE_START = /^[a-zß-ÿ]{1,30}(?:[ ,;'’]|\.?$|\. )/;
+/** The second half of "three (3) years". */
+const NUMBER_IN_PARENTHESES = /^\(\d{1,3}\) [a-z]/;
 const LABEL_START = /^[A-ZÀ-Ü][^\s:.]{0,30}(?: [^\s:.]{1,30}){0,3} ?:/;
 const LIST_ITEM_START = /^(?:[-–•*§]|\(?[a-z\d]\)|\d\d?\.\d\d? |(?:Art|ART)\S{0,5} \d)/;
 /** A line that ends in a lower-case word or a comma is not a heading or an address. */
@@ -63,7 +65,7 @@ function isTableCell(rows: Cell[][], cell: Cell): boolean {
 
 function isWrapped(line: string, nextLine: string): boolean {
   const isOpenEnded = OPEN_END.test(line);
-  if (LOWER_CASE_START.test(nextLine)) return true;
+  if (LOWER_CASE_START.test(nextLine) || NUMBER_IN_PARENTHESES.test(nextLine)) return true;
   if (LABEL_START.test(nextLine)) return false;
   if (line.length >= FULL_LINE_LENGTH) return isOpenEnded || !LIST_ITEM_START.test(nextLine);
   if (line.length < nextLine.length * MIN_LENGTH_RATIO || LIST_ITEM_START.test(nextLine))

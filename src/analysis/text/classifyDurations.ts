@@ -1,6 +1,6 @@
-import { type Mention, sliceAfter, sliceBefore, type Span } from '../spans';
+import { findIndexFrom, type Mention, sliceAfter, sliceBefore, type Span } from '../spans';
 import { findHeaderCell, getCell, getLeftLabelCells } from './labelCells';
-import type { TermConcept } from './lexicon';
+import { getLexicon, type TermConcept } from './lexicon';
 import { getLeadingSpan, getSentence, getTrailingSpan } from './sentences';
 import {
   countTokensBetween,
@@ -79,14 +79,17 @@ export function classifyDurations(
 export function isAboutCancellation(content: IndexedText, span: Span): boolean {
   const sentence = getSentence(content, span);
   const surroundings = { start: sentence.start - PREVIOUS_SENTENCE_LENGTH, end: sentence.end };
-  return hasTerm(content, surroundings, 'termination') || hasTerm(content, sentence, 'renewal');
+  return hasTerm(content, surroundings, 'termination') || hasTerm(content, surroundings, 'renewal');
 }
 
 /** Set phrases come first, because the nearest keyword can belong to another part of the sentence. */
 function findTopic(content: IndexedText, context: DurationContext): DurationTopic | null {
   const { duration, sentence } = context;
   const topic = findTopicByKeyword(content, context);
-  if (isFollowedBy(content, includeRemark(content, duration), 'beforeEnd')) {
+  if (
+    topic !== 'warranty' &&
+    isFollowedBy(content, includeRemark(content, duration), 'beforeEnd')
+  ) {
     const isNotice =
       topic === 'notice' ||
       hasTerm(content, sentence, 'termination') ||
@@ -105,11 +108,10 @@ function includeRemark({ text }: IndexedText, span: Span): Span {
 
 /** "Renews after the minimum term for a further 12 months". */
 function isFurtherPeriod(content: IndexedText, { duration, sentence }: DurationContext): boolean {
-  if (!hasTerm(content, sentence, 'renewal')) return false;
+  if (hasTerm(content, duration, 'further')) return isAboutCancellation(content, duration);
   return (
-    isPrecededBy(content, duration, 'further', 2) ||
-    hasTerm(content, duration, 'further') ||
-    isFollowedBy(content, duration, 'further')
+    hasTerm(content, sentence, 'renewal') &&
+    (isPrecededBy(content, duration, 'further', 2) || isFollowedBy(content, duration, 'further'))
   );
 }
 
@@ -122,10 +124,13 @@ function isCancellationTimeLimit(
   if (label === 'termination' && sentence.start === duration.start) return true;
   const followsColon = sliceBefore(content.text, duration, 2) === ': ';
   if (followsColon && isPrecededBy(content, duration, 'termination', 1)) return true;
-  // A time limit of "14 days from delivery" is a right to withdraw.
-  if (isFollowedBy(content, duration, 'after')) return false;
+  // "Within a period of 14 days from delivery" is a right to withdraw.
+  if (isPrecededBy(content, duration, 'within', 3) || isFollowedBy(content, duration, 'after'))
+    return false;
   const isTimeLimit =
-    isPrecededBy(content, duration, 'timeLimit', 3) || isFollowedBy(content, duration, 'timeLimit');
+    isPrecededBy(content, duration, 'timeLimit', 3) ||
+    hasTerm(content, duration, 'timeLimit') ||
+    isFollowedBy(content, duration, 'timeLimit');
   if (!isTimeLimit) return false;
   return keywordTopic === null
     ? isAboutCancellation(content, duration)
@@ -179,18 +184,28 @@ function statesLength(content: IndexedText, { duration, leadingSpan }: DurationC
     (hasTerm(content, leadingSpan, 'length') &&
       isPrecededBy(content, duration, 'length', MAX_LENGTH_WORD_GAP)) ||
     isFollowedBy(content, duration, 'length', 1) ||
-    isPrecededBy(content, duration, 'contractName', 1) ||
+    isAfterContractName(content, duration) ||
+    (isPrecededBy(content, duration, 'lasting') && hasTerm(content, leadingSpan, 'contractName')) ||
     isFollowedBy(content, duration, 'contractName')
   );
 }
 
-/** Leaves out the events that a period counts from: "after delivery", "starts on delivery". */
+function isAfterContractName(content: IndexedText, duration: Span): boolean {
+  const previousToken = content.tokens[findIndexFrom(content.tokens, duration.start) - 1];
+  const isLinked = getLexicon().linkingWords.has(previousToken?.text ?? '');
+  return isPrecededBy(content, duration, 'contractName', isLinked ? 1 : 0);
+}
+
 function selectKeywords(content: IndexedText, range: Span): Term[] {
-  return selectTerms(content, range, KEYWORDS).filter(
-    (term) =>
-      term.concept !== 'otherTopic' ||
-      !(isPrecededBy(content, term, 'after', 3) || isPrecededBy(content, term, 'startDate', 4)),
-  );
+  return selectTerms(content, range, KEYWORDS).filter((term) => !isStartingEvent(content, term));
+}
+
+/** The event that a period counts from: "after delivery", "notice after the minimum term". */
+function isStartingEvent(content: IndexedText, term: Term): boolean {
+  const isAfter = isPrecededBy(content, term, 'after', 3);
+  if (term.concept === 'minimumTerm') return isAfter && isPrecededBy(content, term, 'notice', 6);
+  if (term.concept !== 'otherTopic') return false;
+  return isAfter || isPrecededBy(content, term, 'upon', 1);
 }
 
 /** The start of `range`, up to the first comma or conjunction. */

@@ -8,6 +8,7 @@ import {
   type Span,
 } from '../spans';
 import type { TermConcept } from './lexicon';
+import { getLeadingSpan } from './sentences';
 import { getTerms, hasTerm, isFollowedBy, isPrecededBy, type Term } from './terms';
 import type { Token } from './tokens';
 import type { Duration, IndexedText } from './types';
@@ -21,7 +22,7 @@ const UNIT_LENGTHS: [TermConcept, Duration][] = [
 const MAX_ADJECTIVE_COUNT = 2;
 /** "Net 30" and "2/10 n/30" state days without a unit. */
 const NET_DAYS =
-  /\b(?:net[ -]?|n\/)(7|10|14|15|20|21|28|30|45|60|90)\b(?![.,']\d| ?[%€$£]| \d{3})/g;
+  /\b(?:net[ -]?(?:[a-z-]{3,10} \()?|n\/)(7|10|14|15|20|21|28|30|45|60|90)\b(?![.,']\d| ?[%€$£]| \d{3})/g;
 
 /** Every length of time in the text: "30 Tage", "twelve (12) months", "anni quattro". */
 export function findDurations(content: IndexedText): Mention<Duration>[] {
@@ -54,6 +55,12 @@ export function findDurations(content: IndexedText): Mention<Duration>[] {
   return [...countedDurations, ...namedDurations, ...netDays]
     .sort((a, b) => a.start - b.start || b.end - a.end)
     .filter((duration, index, sorted) => duration.start >= (sorted[index - 1]?.end ?? 0));
+}
+
+/** 90 days are 3 months and 365 days are 12. Most other counts of days give a fraction. */
+export function convertToMonths({ count, unit }: Duration): number {
+  if (unit === 'months') return count;
+  return count % 365 === 0 ? (count / 365) * 12 : count / 30;
 }
 
 function findNumberOfUnit(
@@ -100,7 +107,9 @@ function readNumber(
 
 function isBesideTopic(content: IndexedText, frequency: Span): boolean {
   return (
-    isPrecededBy(content, frequency, 'renewal', 2) ||
+    (isPrecededBy(content, frequency, 'renewal', 4) &&
+      hasTerm(content, getLeadingSpan(content, frequency), 'renewal') &&
+      !isFollowedBy(content, frequency, 'termination')) ||
     isFollowedBy(content, frequency, 'renewal') ||
     isPrecededBy(content, frequency, 'minimumTerm', 1) ||
     isPrecededBy(content, frequency, 'length') ||

@@ -3,6 +3,9 @@ import { getHorizontalRange } from '../layout/locateSpan';
 import { findCellAbove, followCells, getLeftCell } from '../layout/neighbors';
 import type { Cell } from '../layout/types';
 import { getSpanAt, type Span } from '../spans';
+import type { TermConcept } from './lexicon';
+import { getSentence } from './sentences';
+import { hasTerm } from './terms';
 import type { IndexedText } from './types';
 
 /** In line heights. */
@@ -35,5 +38,12 @@ export function getColumnOverlap(content: IndexedText, first: Span, second: Span
   return getHorizontalOverlap(
     getHorizontalRange(getCell(content, first), first),
     getHorizontalRange(getCell(content, second), second),
+  );
+}
+
+/** True when one of `concepts` occurs in the sentence of `span` or in the label to its left. */
+export function isInContextOf(content: ParsedText, span: Span, concepts: TermConcept[]): boolean {
+  return [getSentence(content, span), ...getLeftLabelCells(content, span).slice(0, 1)].some(
+    (range) => concepts.some((concept) => hasTerm(content, range, concept)),
   );
 }

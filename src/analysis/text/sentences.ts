@@ -9,6 +9,8 @@ const SENTENCE_BREAK = /[\n\t]|[.!?] (?=[A-ZÀ-Ü]|\(?\d[\d.)]{1,5} [A-ZÀ-Ü])/
 const INITIAL_OR_ORDINAL = /(?:(?:^|[\s.(])[a-z]|(?:^|[\s(:-])\d\d?)$/;
 /** Bounds the work for each value in text without punctuation. In characters. */
 const MAX_CONTEXT_LENGTH = 320;
+/** A label with its value. In characters. */
+const MAX_FIELD_LENGTH = 60;
 
 export function splitIntoSentences(text: string, foldedText: string, tokens: Token[]): Span[] {
   const { abbreviations } = getLexicon();
@@ -48,4 +50,9 @@ export function getTrailingSpan(content: IndexedText, span: Span, next?: Span): 
     start: span.end,
     end: Math.min(getSentence(content, span).end, next?.start ?? Infinity),
   };
+}
+
+export function isInRunningText(content: IndexedText, span: Span): boolean {
+  const { start, end } = getSentence(content, span);
+  return end - start > MAX_FIELD_LENGTH;
 }

@@ -53,7 +53,9 @@ interface Phrases {
   /** Between the two dates of a period. */
   rangeTo: PhraseList;
   within: PhraseList;
+  lasting: PhraseList;
   after: PhraseList;
+  upon: PhraseList;
   atMost: PhraseList;
 
   // Payment conditions.
@@ -105,7 +107,7 @@ interface Phrases {
   length: PhraseList;
   renewal: PhraseList;
   further: PhraseList;
-  sameLength: PhraseList;
+  same: PhraseList;
   noRenewal: PhraseList;
   indefinite: PhraseList;
   notice: PhraseList;

@@ -2,7 +2,7 @@ import { createMention, getMatchSpan, type Mention, selectWithin, type Span } fr
 import { isFunctionWord } from '../../text/detectLanguage';
 import type { TermConcept } from '../../text/lexicon';
 import { getLeadingSpan } from '../../text/sentences';
-import { hasTerm } from '../../text/terms';
+import { hasTerm, selectTerms } from '../../text/terms';
 import { foldText } from '../../text/tokens';
 import type { ParsedText } from '../../text/types';
 import { DOCUMENT_NAMES } from '../findHeading';
@@ -91,7 +91,11 @@ function isPlausibleName(content: ParsedText, name: Mention<string>): boolean {
   const isDomain = /^[a-z\d-]+\.[a-z]{2,3}$/.test(value);
   if (!isDomain && (!/^\S*[A-ZÀ-Ü]/.test(value) || lowerCaseWordCount > 2)) return false;
   if (/ \d{1,3} ?[a-z]?$|[a-z]{4}\.$/.test(value)) return false;
-  if (hasConcept('street') && !hasConcept('organization')) return false;
+  const streetWords = selectTerms(content, name, ['street']);
+  const isStreet = streetWords.some(
+    ({ start, end }) => start === name.start || end >= name.end - 1,
+  );
+  if (isStreet && !hasConcept('organization')) return false;
   return selectWithin(content.terms, name).every(
     ({ concept }) => !NON_NAME_CONCEPTS.includes(concept),
   );
