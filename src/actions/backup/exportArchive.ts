@@ -19,7 +19,7 @@ function writeArchive(
 ): Promise<ExportCounts> {
   return runInTemporaryDirectory(context, async (directoryUri) => {
     const counts = await context.fileMutex.runExclusive(() =>
-      stageExport(context, directoryUri, scaleProgress(options, 0, 1)),
+      stageExport(context, directoryUri, scaleProgress(options, 0, 0.8)),
     );
     throwIfAborted(options);
     options.onProgress?.(null);
@@ -46,7 +46,7 @@ export async function exportArchive(
   }
 }
 
-/** Never rejects. On Android, the recipient of a shared file can read it after the sheet closes. */
+/** Never rejects. Not for a shared file: on Android its recipient reads it after the sheet closes. */
 export function discardExport(context: ActionContext, { uri }: ExportedArchive): Promise<void> {
   return deleteTemporaryDirectory(context, uri.slice(0, uri.lastIndexOf('/')));
 }

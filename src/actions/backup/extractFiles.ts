@@ -1,11 +1,12 @@
 import type { ArchivedAttachment } from '../../domain/archive/archiveContents';
 import { ArchiveError } from '../../domain/archive/ArchiveError';
-import { getEntry } from '../../domain/archive/archiveLayout';
-import type { Attachment } from '../../domain/attachments';
+import { getEntry, type ArchiveEntry } from '../../domain/archive/archiveLayout';
+import type { Attachment, AttachmentMimeType } from '../../domain/attachments';
 import type { ActionContext } from '../ActionContext';
 import { createLocalUri } from '../files/fileLocations';
+import { locateExtractedFile } from './locateExtractedFile';
 import { processEach, throwIfAborted, type ArchiveOptions } from './progress';
-import { checkImportSpace, getExtractedUri, type Archive } from './readArchive';
+import { checkImportSpace, type Archive } from './readArchive';
 
 export interface ExtractedFile {
   /** In the temporary directory. */
@@ -24,16 +25,13 @@ export interface Extraction {
 
 async function describeFile(
   { services }: ActionContext,
-  uri: string,
-  attachment: ArchivedAttachment,
+  directoryUri: string,
+  entry: ArchiveEntry,
+  mime: AttachmentMimeType,
 ): Promise<ExtractedFile> {
-  const bytes = await services.fileSystem.getFileSize(uri);
-  // The zip library skips an entry that is a symbolic link.
-  if (bytes === null) {
-    throw new ArchiveError('missingFile', `${attachment.localUri} was not extracted`);
-  }
+  const { uri, bytes } = await locateExtractedFile(services.fileSystem, directoryUri, entry);
   const sha256 = await services.fileSystem.calculateSha256(uri);
-  return { uri, localUri: createLocalUri(attachment.mime), bytes, sha256 };
+  return { uri, localUri: createLocalUri(mime), bytes, sha256 };
 }
 
 function checkFile(file: ExtractedFile, { localUri, bytes, sha256 }: ArchivedAttachment): void {
@@ -66,11 +64,12 @@ export async function extractFiles(
   const attachments: Attachment[] = [];
   await processEach(archive.contents.attachments, options, async (archived) => {
     const { sha256, localUri: path, ...attachment } = archived;
-    const uri = getExtractedUri(directoryUri, getEntry(archive.layout, path));
-    const file = filesByPath.get(path) ?? (await describeFile(context, uri, archived));
+    const entry = getEntry(archive.layout, path);
+    const file =
+      filesByPath.get(path) ?? (await describeFile(context, directoryUri, entry, archived.mime));
     filesByPath.set(path, file);
     checkFile(file, archived);
-    const pageCount = archived.pageCount ?? (await countPdfPages(context, uri));
+    const pageCount = archived.pageCount ?? (await countPdfPages(context, file.uri));
     attachments.push({ ...attachment, localUri: file.localUri, pageCount });
   });
   return { files: [...filesByPath.values()], attachments };

@@ -7,7 +7,6 @@ import {
   DATA_PATH,
   getEntry,
   MANIFEST_PATH,
-  splitPath,
   type ArchiveEntry,
   type ArchiveLayout,
 } from '../../domain/archive/archiveLayout';
@@ -20,6 +19,7 @@ import { parseManifest } from '../../domain/archive/manifest';
 import { parseData } from '../../domain/archive/parseData';
 import type { Timestamp } from '../../domain/dates';
 import type { ActionContext } from '../ActionContext';
+import { locateExtractedFile } from './locateExtractedFile';
 import { createAsyncMap, throwIfAborted, type ArchiveOptions } from './progress';
 import { runInTemporaryDirectory } from './temporaryDirectory';
 
@@ -34,10 +34,6 @@ export interface Archive {
   exportedAt: Timestamp;
   layout: ArchiveLayout;
   contents: ArchiveContents;
-}
-
-export function getExtractedUri(directoryUri: string, entry: ArchiveEntry): string {
-  return [directoryUri, ...splitPath(entry.path).map(encodeURIComponent)].join('/');
 }
 
 export async function checkImportSpace(context: ActionContext, { layout }: Archive): Promise<void> {
@@ -71,9 +67,8 @@ async function readEntryText(
     } catch (cause) {
       throw new ArchiveError('truncated', `${entry.path} cannot be extracted`, { cause });
     }
-    const uri = getExtractedUri(directoryUri, entry);
-    // The size in the central directory can be false.
-    checkDataSize((await fileSystem.getFileSize(uri)) ?? 0);
+    const { uri, bytes } = await locateExtractedFile(fileSystem, directoryUri, entry);
+    checkDataSize(bytes);
     return fileSystem.readText(uri);
   });
 }

@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
-import { readSnapshot } from '../../database/archive/readSnapshot';
+import { readAllRecords } from '../../database/archive/readAllRecords';
 import type { ArchivedAttachment } from '../../domain/archive/archiveContents';
 import {
   DATA_PATH,
@@ -74,12 +74,12 @@ export async function stageExport(
 ): Promise<ExportCounts> {
   const { clock, deviceInfo, fileSystem } = context.services;
   const manifestText = serializeManifest(toTimestamp(clock.getNow()), deviceInfo.appVersion);
-  const snapshot = await context.database.runQuery(readSnapshot);
-  const documentCount = snapshot.documents.length;
+  const records = await context.database.runQuery(readAllRecords);
+  const documentCount = records.documents.length;
   checkDocumentCount(documentCount);
 
-  const copied = await copyFiles(context, snapshot.attachments, directoryUri, options);
-  const dataText = serializeData({ ...snapshot, attachments: copied.attachments });
+  const copied = await copyFiles(context, records.attachments, directoryUri, options);
+  const dataText = serializeData({ ...records, attachments: copied.attachments });
   checkFreeSpace(dataText.length * COPY_COUNT, await fileSystem.getFreeBytes());
   await fileSystem.writeText(`${directoryUri}/${DATA_PATH}`, dataText);
   await fileSystem.writeText(`${directoryUri}/${MANIFEST_PATH}`, manifestText);

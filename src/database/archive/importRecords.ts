@@ -1,10 +1,11 @@
+import { and, eq, exists, lt, ne, or } from 'drizzle-orm';
 import { nanoid } from 'nanoid';
 
 import type { Attachment } from '../../domain/attachments';
 import { insertRows, isOneOf } from '../bulkStatements';
 import type { Session } from '../openDatabase';
 import { billSeries } from '../schema/details';
-import { attachments, documents, ocrResults } from '../schema/documents';
+import { attachments, deadlineEvents, documents, ocrResults } from '../schema/documents';
 
 /** Cascades to every table except the settings. */
 export async function deleteAllRecords(session: Session): Promise<void> {
@@ -33,6 +34,23 @@ export async function insertAttachments(
   const usedIds = new Set(conflicts.map(({ id }) => id));
   const uniqueRows = rows.map((row) => (usedIds.has(row.id) ? { ...row, id: nanoid() } : row));
   await insertRows(session, attachments, uniqueRows);
+}
+
+/**
+ * Deletes the events that a merged document contradicts: it is no longer a contract, or one phone
+ * closed it before the deadline that the other phone recorded as missed.
+ */
+export async function deleteContradictedEvents(session: Session): Promise<void> {
+  const wasClosedInTime = and(
+    eq(deadlineEvents.outcome, 'missed'),
+    lt(documents.closedDate, deadlineEvents.deadlineDate),
+  );
+  const isOwner = eq(documents.id, deadlineEvents.documentId);
+  const contradictingDocuments = session
+    .select({ id: documents.id })
+    .from(documents)
+    .where(and(isOwner, or(ne(documents.type, 'contract'), wasClosedInTime)));
+  await session.delete(deadlineEvents).where(exists(contradictingDocuments));
 }
 
 export async function listAllLocalUris(session: Session): Promise<string[]> {

@@ -10,7 +10,6 @@ export async function readMergeBase(session: Session): Promise<MergeBase> {
   const versions = await session
     .select({
       id: documents.id,
-      type: documents.type,
       updatedAt: documents.updatedAt,
       seriesId: billDetails.seriesId,
       periodIndex: billDetails.periodIndex,

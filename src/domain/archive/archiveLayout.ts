@@ -17,8 +17,15 @@ export interface ArchiveEntry {
 export type ArchiveLayout = ReadonlyMap<string, ArchiveEntry>;
 
 /** Windows PowerShell 5 writes backslashes as separators. */
-export function splitPath(path: string): string[] {
-  return path.split(/[/\\]/).filter((segment) => segment !== '' && segment !== '.');
+const ANY_SEPARATOR = /[/\\]/;
+
+function splitPath(path: string, separator: RegExp | string = ANY_SEPARATOR): string[] {
+  return path.split(separator).filter((segment) => segment !== '' && segment !== '.');
+}
+
+/** The zip library keeps a backslash in the name on iOS, and makes it a separator on Android. */
+export function listExtractedPaths({ path }: ArchiveEntry): string[][] {
+  return [splitPath(path, '/'), splitPath(path)];
 }
 
 function checkPath(path: string): void {

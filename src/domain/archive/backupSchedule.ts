@@ -7,12 +7,14 @@ const INTERVALS = { weekly: { weeks: 1 }, monthly: { months: 1 } };
 
 /** Counts calendar days, so that a backup made one Monday evening is due the next Monday morning. */
 export function isBackupDue(
-  { backupMode, lastBackupAt }: Pick<Settings, 'backupMode' | 'lastBackupAt'>,
+  settings: Pick<Settings, 'backupMode' | 'lastBackupAt' | 'hasBackupFailed'>,
   now: DateTime,
 ): boolean {
+  const { backupMode, lastBackupAt, hasBackupFailed } = settings;
   if (backupMode === 'manual') return false;
+  if (hasBackupFailed || lastBackupAt === null) return true;
   // A `lastBackupAt` in the future comes from a wrong clock.
-  if (lastBackupAt === null || lastBackupAt > toTimestamp(now)) return true;
+  if (lastBackupAt > toTimestamp(now)) return true;
   const lastBackupTime = DateTime.fromISO(lastBackupAt, { zone: now.zone });
   return now >= lastBackupTime.plus(INTERVALS[backupMode]).startOf('day');
 }

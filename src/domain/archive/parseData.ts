@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import * as z from 'zod';
 
 import { isPdf } from '../attachments';
@@ -37,6 +38,13 @@ function normalizeAttachment(attachment: ArchivedAttachment): ArchivedAttachment
   };
 }
 
+/** Without `pageCount` a PDF can have one record for each page. The app stores one for the file. */
+function collapsePdfPages(attachments: readonly ArchivedAttachment[]): ArchivedAttachment[] {
+  return uniqBy(attachments, ({ id, documentId, localUri, pageCount }) =>
+    pageCount === null ? `${documentId} ${localUri}` : id,
+  );
+}
+
 /** Validates the text of data.json. Rejects with an `ArchiveError`. */
 export async function parseData(
   text: string,
@@ -53,7 +61,7 @@ export async function parseData(
   return {
     documents: await mapAsync(records.documents, assembleDocument),
     billSeries: records.billSeries,
-    attachments: await mapAsync(records.attachments, normalizeAttachment),
+    attachments: collapsePdfPages(await mapAsync(records.attachments, normalizeAttachment)),
     ocrResults: records.ocrResults,
     deadlineEvents: records.deadlineEvents,
     settings,

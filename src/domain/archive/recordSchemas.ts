@@ -38,6 +38,7 @@ import {
 } from './valueSchemas';
 
 const countSchema = z.int().min(0);
+const periodIndexSchema = countSchema.max(9999);
 
 const paymentFields = {
   amount: orNull(decimalAmountSchema),
@@ -81,7 +82,7 @@ const billDetailsSchema = z
     fromQr: flagSchema,
     isPaidAutomatically: flagSchema,
     seriesId: orNull(idSchema),
-    periodIndex: orNull(countSchema),
+    periodIndex: orNull(periodIndexSchema),
     isGenerated: flagSchema,
   })
   .refine(hasValidReference, 'reference fails its checksum')
@@ -138,16 +139,17 @@ const billSeriesSchema = z
     ...paymentFields,
     intervalMonths: z.literal(INTERVAL_MONTHS),
     anchorDate: dateSchema,
-    anchorIndex: countSchema.max(9999),
-    templateIndex: countSchema.max(9999),
+    anchorIndex: periodIndexSchema,
+    templateIndex: periodIndexSchema,
     endDate: orNull(derivedDateSchema),
     trackedSince: derivedDateSchema,
     reusesPaymentSlip: flagSchema,
     isPaidAutomatically: flagSchema,
-    deletedPeriodIndexes: z.array(countSchema),
+    deletedPeriodIndexes: z.array(periodIndexSchema),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })
+  .refine(hasValidReference, 'reference fails its checksum')
   .refine(
     (series) => derivedDateSchema.safeParse(getPeriodDueDate(series, series.templateIndex)).success,
     {
@@ -162,8 +164,8 @@ const attachmentSchema = z.object({
   localUri: z.string().min(1),
   mime: z.enum(ATTACHMENT_MIME_TYPES),
   page: countSchema,
-  width: countSchema,
-  height: countSchema,
+  width: z.number().min(0).default(0),
+  height: z.number().min(0).default(0),
   bytes: countSchema,
   pageCount: orNull(countSchema),
   qrPayloads: orNull(z.array(z.string())),
@@ -186,7 +188,7 @@ const deadlineEventSchema = z.object({
 
 /** Import schedules reminders anew, so it reads only the fields that reveal a document's offsets. */
 const reminderSchema = z.object({
-  id: idSchema,
+  id: z.string(),
   documentId: idSchema,
   offsetDays: z.int(),
   state: z.string(),

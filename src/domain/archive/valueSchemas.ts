@@ -7,7 +7,8 @@ export function orNull<Output>(schema: z.ZodType<Output>): z.ZodType<Output | nu
   return schema.nullable().default(null);
 }
 
-export const idSchema = z.string().min(1);
+/** The alphabet of nanoid, which includes that of UUIDs. */
+export const idSchema = z.string().regex(/^[\w-]+$/);
 export const nullableTextSchema = orNull(z.string());
 export const flagSchema = z.boolean().default(false);
 
@@ -17,9 +18,9 @@ export const flagSchema = z.boolean().default(false);
  */
 export const derivedDateSchema = z.iso.date().refine((date) => date >= '1900' && date < '9000');
 
-/** Any UTC offset and precision becomes a `Timestamp`. */
+/** Any precision and UTC offset becomes a `Timestamp`. Without an offset, the time is local. */
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
+  .datetime({ offset: true, local: true })
   .refine((text) => text >= '1900' && text < '9000')
   .transform((text) => new Date(text).toISOString());
 

@@ -11,7 +11,7 @@ import { attachments, deadlineEvents, ocrResults } from '../schema/documents';
 import { reminders } from '../schema/reminders';
 import { getSettings } from '../settings';
 
-export interface Snapshot extends Omit<ArchiveContents, 'attachments'> {
+interface AllRecords extends Omit<ArchiveContents, 'attachments'> {
   attachments: Attachment[];
   reminders: Omit<typeof reminders.$inferSelect, 'notificationId'>[];
   settings: Settings;
@@ -21,7 +21,7 @@ const ocrResultColumns = omit(getTableColumns(ocrResults), ['searchText']);
 const reminderColumns = omit(getTableColumns(reminders), ['notificationId']);
 
 /** Every entity in the database, without derived columns and notification ids. */
-export async function readSnapshot(session: Session): Promise<Snapshot> {
+export async function readAllRecords(session: Session): Promise<AllRecords> {
   return {
     documents: await listDocuments(session),
     billSeries: await listSeries(session),

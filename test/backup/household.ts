@@ -1,0 +1,103 @@
+import {
+  archiveDocument,
+  decideContract,
+  markDocumentDone,
+} from '../../src/actions/documents/changeStatus';
+import { deleteDocument } from '../../src/actions/documents/deleteDocument';
+import { refreshDocuments } from '../../src/actions/documents/refreshDocuments';
+import { createLocalUri, getFileName } from '../../src/actions/files/fileLocations';
+import { updateSettings } from '../../src/actions/updateSettings';
+import type { LocatedFile } from '../../src/domain/attachments';
+import {
+  createBillInput,
+  createContractInput,
+  createOtherInput,
+  createTestContext,
+  createWarrantyInput,
+  saveInput,
+} from '../factories';
+import { createFakeImage, createFakePdf } from '../fakes/fakeFiles';
+
+export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
+
+/** Writes a file as an open draft holds it. */
+export function stageFile(
+  context: TestContext,
+  content: Uint8Array,
+  overrides: Partial<LocatedFile> = {},
+): LocatedFile {
+  const mime = overrides.mime ?? 'image/jpeg';
+  const localUri = createLocalUri(mime);
+  const uri = `${context.stagingDirectoryUri}/${getFileName(localUri)}`;
+  context.services.fileSystem.writeBytes(uri, content);
+  const size = { width: 1414, height: 2000, bytes: content.length };
+  return { uri, localUri, mime, ...size, pageCount: 1, qrPayloads: [], ...overrides };
+}
+
+export function stagePhoto(context: TestContext, text: string): LocatedFile {
+  return stageFile(context, createFakeImage({ lines: [text] }).bytes);
+}
+
+export async function advanceClock(context: TestContext, now: string) {
+  context.services.clock.setNow(now);
+  await refreshDocuments(context);
+}
+
+async function saveScannedBill(context: TestContext) {
+  const input = createBillInput({
+    issuer: 'Stadtwerke Zürisee',
+    docDate: '2026-09-28',
+    notes: 'Meter 2\n"Cellar"',
+    iban: 'CH4431999123000889012',
+    reference: '210000000003139471430009017',
+    creditorName: 'Stadtwerke Zürisee AG',
+    qrPayload: 'SPC\r\n0200\r\n1',
+  });
+  await saveInput(context, input, {
+    id: 'electricity',
+    origin: { source: 'scan', typeSuggested: 'bill', typeConfidence: 0.85 },
+    files: [stagePhoto(context, 'Stromrechnung'), stagePhoto(context, 'Zahlteil')],
+    recognizedText: { text: 'Stromrechnung\nZahlteil', lang: 'de' },
+  });
+}
+
+async function saveBillWithWarranty(context: TestContext) {
+  const pdf = createFakePdf([{ lines: ['Invoice'] }, { lines: ['Terms'] }]);
+  const files = [stageFile(context, pdf.bytes, { mime: 'application/pdf', pageCount: 2 })];
+  const bill = createBillInput({ title: 'Espresso machine', currency: 'EUR', isPaid: true });
+  await saveInput(context, bill, { id: 'purchase', files });
+  await saveInput(context, createWarrantyInput(), { id: 'warranty', files });
+}
+
+async function saveRecurringBill(context: TestContext) {
+  const rent = { title: 'Rent', amount: 185000, dueDate: '2026-11-01' };
+  await saveInput(context, createBillInput({ ...rent, intervalMonths: 1 }), { id: 'rent' });
+  await markDocumentDone(context, 'rent');
+  await deleteDocument(context, 'rent_1');
+}
+
+/** A phone with every entity and every status, on 2027-01-09. */
+export async function createHousehold(): Promise<TestContext> {
+  const context = await createTestContext({ now: '2026-10-01T08:00' });
+  await updateSettings(context, {
+    onboarded: true,
+    language: 'fr',
+    theme: 'dark',
+    notifyTime: '18:30',
+    senderAddress: 'Seestrasse 1\n8000 Zürich',
+    defaultOffsets: { bill: [7, 1], warranty: [45], contract: [60, 14], other: [90, 30] },
+  });
+  await saveScannedBill(context);
+  await saveBillWithWarranty(context);
+  await saveRecurringBill(context);
+  await saveInput(context, createContractInput(), { id: 'gym' });
+  await decideContract(context, 'gym', 'kept');
+  const internet = createContractInput({ title: 'Internet', startDate: '2025-03-01' });
+  await saveInput(context, internet, { id: 'internet' });
+  await saveInput(context, createOtherInput({ expiryDate: '2031-06-30' }), { id: 'passport' });
+  await archiveDocument(context, 'passport');
+
+  await context.services.fileSystem.deletePath(context.stagingDirectoryUri);
+  await advanceClock(context, '2027-01-09T08:00');
+  return context;
+}
