@@ -99,7 +99,7 @@ function rankUnlabelledDate(
 /** "Rechnung Nr. 17 vom 5. Januar", but not the "Lieferschein vom" that a bill cites. */
 function isDateOfHeading(
   content: ParsedText,
-  { heading }: Classification,
+  { type, heading, isReminder }: Classification,
   date: DateMention,
 ): boolean {
   const leadingSpan = getLeadingSpan(content, date);
@@ -111,7 +111,9 @@ function isDateOfHeading(
   const names = [leadingSpan, ...getLeftLabelCells(content, date)].flatMap((span) =>
     selectTerms(content, span, DOCUMENT_NAMES),
   );
-  return names.some((name) => name.concept === (heading?.name.concept ?? 'billName'));
+  const ownName = type === 'bill' && !isReminder ? 'billName' : heading?.name.concept;
+  // In "Mahnung zur Rechnung vom …" the date is the bill's.
+  return (isReminder ? names.slice(-1) : names).some((name) => name.concept === ownName);
 }
 
 /** True in a column of dates beside amounts. */

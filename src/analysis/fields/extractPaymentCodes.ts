@@ -22,7 +22,7 @@ const DIGITS_BY_LETTER: Record<string, string> = {
 /** After the check digits, an Italian IBAN has one letter and a British or Dutch one has four. */
 const LEADING_LETTER_COUNTS = [0, 1, 4];
 
-const IBAN_START = /(?:\b|(?<=IBAN))[A-Z1l][A-Z] ?[\dOoIlSB]{2}(?=[ -]?[A-Z\d])/g;
+const IBAN_START = /(?:\b|(?<=IBAN))[A-Z1l][A-Z](?: ?[\dOoIlSB]){2}(?=[ -]?[A-Z\d])/g;
 const MAX_PRINTED_IBAN_LENGTH = 50;
 const QR_REFERENCE = /\b[\dO](?: ?[\dOoIlSB]){26}\b/g;
 const CREDITOR_REFERENCE = /\bRF[\dOIlSB]{2}(?: ?[A-Z\d]{1,4}){1,6}\b/g;

@@ -7,26 +7,33 @@ import { getLexicon, type TermConcept } from '../text/lexicon';
 import { getTerms, hasTerm } from '../text/terms';
 import type { ParsedText } from '../text/types';
 import type { Classification } from './classifyDocument';
+import type { Heading } from './findHeading';
 
 /** The start of a document number: "Nr. 17", "#17", "2027-0042", "RE1001". */
 const DOCUMENT_NUMBER =
-  /\s(?:(?:Nr|No|N|n|NR|NO)(?:\.|\s?[°º]|\s(?=\d))|#|\(|\S{0,12}\d{5}|\S{0,12}\d[-.]\d{3}|[A-Z]{1,5}[-/]?\d{3})/;
+  /\s(?:(?:Nr|No|N|n|NR|NO)(?:[.:]|\s?[°º]|\s(?=\d))|#|\(|\S{0,12}\d{5}|\S{0,12}\d[-.]\d{3}|[A-Z]{1,5}[-/]?\d{3})/;
 const TRAILING_CONNECTOR = /(?:\s(?:vom|du|del|of|dated|per|am|[-–—/|]))?[\s,:;]{0,3}$/;
 const MIN_WORD_LENGTH = 3;
+const MAX_PAGE_Y = 0.55;
 
 /** A line that says what the document is about. Null when only its issuer sets it apart. */
 export function extractTitle(
   content: ParsedText,
   { type, heading }: Classification,
 ): Mention<string> | null {
-  const lines = [
-    ...findLabelledLines(content, 'subjectLabel'),
-    ...(type === 'warranty' ? findLabelledLines(content, 'productLabel') : []),
-    ...(heading && !/[.!?]$/.test(heading.cell.text) ? [heading.cell] : []),
-  ];
-  return (
-    lines.map((line) => trimLine(content, line)).find((title) => isSpecific(content, title)) ?? null
-  );
+  const lines = findLabelledLines(content, 'subjectLabel');
+  // The heading of a warranty or a receipt does not name the product.
+  if (type === 'warranty') lines.push(...findLabelledLines(content, 'productLabel'));
+  else if (heading && lines.length === 0 && isSubjectLine(content, heading))
+    lines.push(heading.cell);
+
+  const titles = lines.map((line) => trimLine(content, line));
+  return titles.find((title) => isSpecific(content, title)) ?? null;
+}
+
+function isSubjectLine(content: ParsedText, { cell, name }: Heading): boolean {
+  const isSmallPrint = hasTerm(content, name, 'formWord');
+  return name.concept !== 'receiptName' && !isSmallPrint && !/[.!?]$/.test(cell.text);
 }
 
 /** The text after "Subject:", or in the cell beside it. */
@@ -34,7 +41,8 @@ function findLabelledLines(content: ParsedText, concept: TermConcept): Span[] {
   return getTerms(content, concept).flatMap((label) => {
     const cell = getCell(content, label);
     const colon = /^\.? ?: ?/.exec(content.text.slice(label.end, label.end + 4));
-    if (label.start !== cell.start || cell.pageIndex > 0 || !colon) return [];
+    if (label.start !== cell.start || cell.pageIndex > 0 || cell.pageY > MAX_PAGE_Y || !colon)
+      return [];
     const start = label.end + colon[0].length;
     return start < cell.end ? { start, end: cell.end } : (getRightCell(content.rows, cell) ?? []);
   });
@@ -58,7 +66,7 @@ function isSpecific(content: ParsedText, title: Mention<string>): boolean {
       !/\d/.test(token.text) &&
       !isFunctionWord(token.text) &&
       !getLexicon().monthNumbers.has(token.text) &&
-      !(['genericHeading', 'receiptName', 'formWord'] as const).some((concept) =>
+      !(['genericHeading', 'formWord'] as const).some((concept) =>
         hasTerm(content, token, concept),
       ),
   );

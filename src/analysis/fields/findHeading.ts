@@ -1,6 +1,8 @@
+import { clamp } from 'es-toolkit/math/clamp';
+
 import { getHeight } from '../layout/bounds';
 import type { Cell } from '../layout/types';
-import { selectWithin } from '../spans';
+import { selectWithin, sliceAfter } from '../spans';
 import { getCell } from '../text/labelCells';
 import type { TermConcept } from '../text/lexicon';
 import { getSentence } from '../text/sentences';
@@ -37,8 +39,12 @@ const MAX_HEADING_LENGTH = 95;
 const MAX_NAME_OFFSET = 45;
 /** Short lines further down are section titles and table rows. */
 const MAX_PAGE_Y = 0.55;
+/** Smaller differences come from the letters of a line, not from its font size. */
+const MIN_RELATIVE_SIZE = 1.2;
 const MAX_RELATIVE_SIZE = 2;
-const SENTENCE_END = /[a-zß-ÿ]{3}[.!?]$/;
+/** "Contrat : CDI" is a field. */
+const FIELD_VALUE = /^ ?: ?[^\d\t\n]{3}(?![\d-])/;
+const PART_OF_SENTENCE = /^[a-zß-ÿ]{1,30} |[a-zß-ÿ]{3}[.!?]$/;
 
 export function findDocumentNames(content: ParsedText): Term[] {
   const range = { start: 0, end: content.text.length };
@@ -57,7 +63,11 @@ export function findHeading(content: ParsedText, names: Term[]): Heading | null 
     .filter((heading) => isHeadingLine(content, heading));
 
   return selectBest(headings, ({ cell, name }) => {
-    const relativeSize = Math.min(getHeight(cell) / content.lineHeight, MAX_RELATIVE_SIZE);
+    const relativeSize = clamp(
+      getHeight(cell) / content.lineHeight,
+      MIN_RELATIVE_SIZE,
+      MAX_RELATIVE_SIZE,
+    );
     // A dunning letter also names the bill that it is about.
     const reminderBonus = name.concept === 'reminderName' ? 0.5 : 0;
     return 2 + relativeSize + reminderBonus - cell.pageY - (name.start - cell.start) / 100;
@@ -67,12 +77,14 @@ export function findHeading(content: ParsedText, names: Term[]): Heading | null 
 function isHeadingLine(content: ParsedText, { cell, name }: Heading): boolean {
   if (cell.pageIndex !== content.cells[0]?.pageIndex || cell.pageY > MAX_PAGE_Y) return false;
   if (name.start - cell.start > MAX_NAME_OFFSET) return false;
+  const isRotated = getHeight(cell) > cell.right - cell.left;
+  if (isRotated || FIELD_VALUE.test(sliceAfter(content.text, name, 8))) return false;
   if (cell.rowIndex === 0) return true;
   const sentence = getSentence(content, name);
   const isRunningText =
     sentence.start < cell.start ||
     sentence.end - cell.start > MAX_HEADING_LENGTH ||
-    SENTENCE_END.test(cell.text);
+    PART_OF_SENTENCE.test(cell.text);
   return !isRunningText && (name.concept === 'billName' || !isLineItem(content, cell));
 }
 

@@ -7,7 +7,11 @@ const MAX_STEP_COUNT = 24;
 const NEIGHBOR_COUNT = 10;
 /** Fragments of different rows line up by chance, so a slope must clearly beat the horizontal. */
 const MIN_VOTE_RATIO = 1.5;
-const MIN_VOTE_MARGIN = 2;
+const MIN_VOTE_MARGIN = 1.5;
+/** In page widths. */
+const MIN_RUN = 0.1;
+/** Ascenders and descenders shift the center of a box. In line heights. */
+const CENTER_TOLERANCE = 0.35;
 const MIN_HEIGHT_RATIO = 0.25;
 
 /** Rotates the fragments of a tilted photo so that its rows are level, and sorts them from the top. */
@@ -20,32 +24,29 @@ export function deskewFragments(fragments: Fragment[]): Fragment[] {
 
 /** Boxes carry no angle. All pairs from one row agree on a slope, while other pairs scatter. */
 function estimateSlope(sortedFragments: Fragment[]): number {
-  const votes = countVotesByStep(sortedFragments);
-  const getSupport = (step: number): number =>
-    (votes.get(step) ?? 0) + ((votes.get(step - 1) ?? 0) + (votes.get(step + 1) ?? 0)) / 2;
+  const votes = new Array<number>(2 * MAX_STEP_COUNT + 1).fill(0);
+  sortedFragments.forEach((first, index) => {
+    sortedFragments.slice(index + 1, index + 1 + NEIGHBOR_COUNT).forEach((second) => {
+      if (first.right <= second.left || second.right <= first.left) addVotes(votes, first, second);
+    });
+  });
 
-  let bestStep = 0;
-  let bestSupport = getSupport(0) * MIN_VOTE_RATIO + MIN_VOTE_MARGIN;
-  for (const step of votes.keys()) {
-    if (getSupport(step) <= bestSupport) continue;
-    bestStep = step;
-    bestSupport = getSupport(step);
-  }
-  return bestStep * SLOPE_STEP;
+  const maxVotes = Math.max(...votes);
+  const levelVotes = votes[MAX_STEP_COUNT] ?? 0;
+  const isTilted = maxVotes > levelVotes * MIN_VOTE_RATIO + MIN_VOTE_MARGIN;
+  return isTilted ? (votes.indexOf(maxVotes) - MAX_STEP_COUNT) * SLOPE_STEP : 0;
 }
 
-function countVotesByStep(sortedFragments: Fragment[]): Map<number, number> {
-  const votes = new Map<number, number>();
-  sortedFragments.forEach((first, index) => {
-    for (const second of sortedFragments.slice(index + 1, index + 1 + NEIGHBOR_COUNT)) {
-      if (first.right > second.left && second.right > first.left) continue;
-      const rise = second.top + second.bottom - first.top - first.bottom;
-      const run = second.left + second.right - first.left - first.right;
-      const step = Math.round(rise / run / SLOPE_STEP);
-      if (Math.abs(step) <= MAX_STEP_COUNT) votes.set(step, (votes.get(step) ?? 0) + 1);
-    }
-  });
-  return votes;
+/** Votes for the slopes that put both fragments on one line. A distant pair votes more precisely. */
+function addVotes(votes: number[], first: Fragment, second: Fragment): void {
+  const run = (second.left + second.right - first.left - first.right) / 2;
+  if (Math.abs(run) < MIN_RUN) return;
+  const center = (getCenterY(second) - getCenterY(first)) / run / SLOPE_STEP + MAX_STEP_COUNT;
+  const spread = Math.abs((getHeight(first) * CENTER_TOLERANCE) / run / SLOPE_STEP);
+  const end = Math.min(center + spread, votes.length);
+  for (let index = Math.max(Math.ceil(center - spread), 0); index < end; index++) {
+    votes[index] = (votes[index] ?? 0) + 1 - Math.abs(index - center) / spread;
+  }
 }
 
 function rotateFragment(fragment: Fragment, slope: number): Fragment {

@@ -5,8 +5,11 @@ import type { Cell, Layout } from './types';
 /** In line heights. */
 const MAX_LINE_GAP = 1.3;
 const MAX_INDENT = 2.5;
+/** A line in larger print is a heading. */
+const MAX_HEIGHT_RATIO = 1.6;
 
 const FIVE_WORDS = /^(?:\S{1,40} ){4}\S/;
+const TWO_LOWER_CASE_WORDS = /(?:^| )[a-zß-ÿ].{1,60} [a-zß-ÿ]/;
 const LOWER_CASE_START = /^[a-zß-ÿ]{1,30}(?:[ ,;'’]|\.?$|\. )/;
 /** The second half of "three (3) years". */
 const NUMBER_IN_PARENTHESES = /^\(\d{1,3}\) [a-z]/;
@@ -54,6 +57,7 @@ export function joinCells(rows: Cell[][]): Pick<Layout, 'text' | 'cells'> {
 function findContinuation(rows: Cell[][], line: Cell): Cell | undefined {
   const next = findCellBelow(rows, line, MAX_LINE_GAP);
   if (!next || Math.abs(next.left - line.left) > getHeight(line) * MAX_INDENT) return undefined;
+  if (getHeight(next) > getHeight(line) * MAX_HEIGHT_RATIO) return undefined;
   if (isTableCell(rows, line) && isTableCell(rows, next)) return undefined;
   return isWrapped(line.text, next.text) ? next : undefined;
 }
@@ -70,6 +74,10 @@ function isWrapped(line: string, nextLine: string): boolean {
   if (line.length >= FULL_LINE_LENGTH) return isOpenEnded || !LIST_ITEM_START.test(nextLine);
   if (line.length < nextLine.length * MIN_LENGTH_RATIO || LIST_ITEM_START.test(nextLine))
     return false;
-  const proseSigns = [isOpenEnded, FIVE_WORDS.test(line), line.length >= COLUMN_LINE_LENGTH];
+  const proseSigns = [
+    isOpenEnded,
+    TWO_LOWER_CASE_WORDS.test(line),
+    line.length >= COLUMN_LINE_LENGTH,
+  ];
   return proseSigns.filter(Boolean).length >= 2;
 }

@@ -48,7 +48,7 @@ const MAX_REMARK_LENGTH = 120;
 const PREVIOUS_SENTENCE_LENGTH = 160;
 
 interface DurationContext {
-  duration: Span;
+  duration: Mention<Duration>;
   sentence: Span;
   /** The text since the previous duration, and up to the next one. */
   leadingSpan: Span;
@@ -158,7 +158,8 @@ function findTopicByKeyword(content: IndexedText, context: DurationContext): Dur
 
   // "For a period of two years" is the length of whatever the sentence is about.
   const topics = [leadingTopic, getTopic(inClause?.concept), getTopic(label)];
-  if (leadingTopic !== null && leadingTopic !== 'payment') return leadingTopic;
+  if (leadingTopic !== null && (leadingTopic !== 'payment' || duration.value.unit === 'days'))
+    return leadingTopic;
   return topics.find((topic) => topic === 'warranty' || topic === 'other') ?? 'length';
 }
 

@@ -24,9 +24,8 @@ export const en: Vocabulary = {
       quote number, bill to, return policy, returns policy, refund policy, money back guarantee,
       reminder fee, on receipt, upon receipt, of receipt`,
     genericHeading: `invoice, bill, tax, vat, sales, commercial, reminder, payment, first, second,
-      final, notice, overdue, contract, agreement, policy, warranty, guarantee, limited,
-      certificate, card, terms, conditions, your, our, no, number, id, ref, copy, page, details,
-      summary, issued, dated`,
+      final, notice, overdue, contract, agreement, policy, certificate, your, our, no, number, id,
+      ref, copy, page, details, summary, issued, dated, quote, quotation`,
 
     paymentPart: `payment part, acceptance point`,
     checkout: `cashier, cash, change due, for shopping, your purchase, served by, contactless,

@@ -10,8 +10,9 @@ import { DOCUMENT_NAMES } from '../findHeading';
 const LEGAL_FORM =
   /\b(?:(?:GmbH|GMBH|AG|SE) ?& ?C[Oo]\.? ?KG|g?GmbH|GMBH|mbH|AG|KG|OHG|GbR|UG|SE|eG|e\. ?[VKU]\.|a\. ?G\.?|S[aà]rl|S\.?[AÀà]\.?[Rr]\.?[Ll]\.?|SASU?|S\.[Aa]\.[Ss]\.?|SA|S\.A\.?|EURL|SCI|Sagl|SAGL|[Ss]\.?[Rr]\.?[LlI]\.?(?:[Ss]\.?)?|SPA|SpA|[Ss]\.[Pp]\.[Aa]\.?|S\.?[Nn]\.?[Cc]\.?|Ltd\.?|LTD\.?|Limited(?! [Ww]arranty)|LL[CP]|PLC|[Pp]lc|Inc\.?|INC\.?|Corp\.?|Corporation|[BN]\.V\.|BV)(?![\wÀ-ÿ])/g;
 /** What separates a name from the address or remark that follows it on the same line. */
-const NAME_END = /\s?[|·•●»(]|\s[-–—+*]\s?|[,;](?! ?(?:Inc|LLC|Ltd|S\.A))/;
-const NAME_CHARACTERS = /^[A-Za-zÀ-ž\d&][A-Za-zÀ-ž\d&.,'’/+ -]*$/;
+const NAME_END =
+  /\s?[|·•●»]|\s?\((?![A-Za-z]{2,15}\) [A-Z][A-Za-z]{1,3}\b)|\s[-–—+*]\s?|[,;](?! ?(?:Inc|LLC|Ltd|S\.A))/;
+const NAME_CHARACTERS = /^[A-Za-zÀ-ž\d&][A-Za-zÀ-ž\d&.,'’/+() -]*$/;
 const NAME_WORD = /^(?:[A-ZÀ-Ü][^,:;()]*|&|\+)$/;
 
 const NON_NAME_CONCEPTS: TermConcept[] = [
