@@ -7,8 +7,23 @@ import { fileSystem } from './fileSystem';
 /** For an image that is analyzed and then compressed again: dense QR codes must survive it. */
 export const INTERMEDIATE_JPEG_QUALITY = 0.92;
 
+const FILE_NAME_PREFIX = 'temporary-';
+
+/** The output directories of expo-camera, expo-image-picker and expo-print. */
+const LIBRARY_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'Print'];
+
 export function createCacheUri(extension = ''): string {
-  return `${fileSystem.cacheDirectoryUri}/${nanoid()}${extension}`;
+  return `${fileSystem.cacheDirectoryUri}/${FILE_NAME_PREFIX}${nanoid()}${extension}`;
+}
+
+/** Deletes the service outputs that a terminated process left behind. Call it only at launch. */
+export async function deleteStaleCacheFiles(): Promise<void> {
+  const names = await fileSystem.listDirectory(fileSystem.cacheDirectoryUri);
+  await Promise.allSettled(
+    names
+      .filter((name) => name.startsWith(FILE_NAME_PREFIX) || LIBRARY_DIRECTORY_NAMES.includes(name))
+      .map((name) => fileSystem.deletePath(`${fileSystem.cacheDirectoryUri}/${name}`)),
+  );
 }
 
 /**
