@@ -1,9 +1,11 @@
 // Analyzes JSON Lines from standard input. docs/recognition.md describes both formats.
-import { createInterface } from 'node:readline';
+import { readFileSync } from 'node:fs';
 
 import { analyzeDocument } from '../src/analysis/analyzeDocument';
 import type { AnalysisInput, AnalysisResult } from '../src/analysis/types';
 import { toDecimalString } from '../src/domain/money';
+
+const STANDARD_INPUT = 0;
 
 function formatResult({ type, slips, suggestions }: AnalysisResult): string {
   const { amount, notice, ...otherSuggestions } = suggestions;
@@ -20,6 +22,6 @@ function formatResult({ type, slips, suggestions }: AnalysisResult): string {
   });
 }
 
-createInterface({ input: process.stdin }).on('line', (line) => {
-  if (line !== '') console.log(formatResult(analyzeDocument(JSON.parse(line) as AnalysisInput)));
-});
+for (const line of readFileSync(STANDARD_INPUT, 'utf8').split('\n').filter(Boolean)) {
+  console.log(formatResult(analyzeDocument(JSON.parse(line) as AnalysisInput)));
+}

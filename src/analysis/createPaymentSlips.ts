@@ -89,7 +89,12 @@ function findPrintedDueDate(
 
   // A covering letter lists one date for each instalment.
   const schedule = uniqBy(dueDates, ({ value }) => value);
-  return schedule.length === decodedSlips.length
-    ? (schedule[decodedSlips.indexOf(slip)] ?? null)
-    : null;
+  const slipIndex = decodedSlips.indexOf(slip);
+  if (schedule.length === decodedSlips.length) return schedule[slipIndex] ?? null;
+
+  // A single deadline in the covering letter is that of the first slip.
+  const deadline = slipIndex === 0 ? extractDueDate(content, classification, docDate) : null;
+  const isOfLaterSlip =
+    deadline && slipPages.slice(1).includes(getCell(content, deadline).pageIndex);
+  return isOfLaterSlip ? null : deadline;
 }

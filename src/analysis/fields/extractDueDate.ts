@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit/array/partition';
 
 import { addDays, addMonths, getMonthStart, type IsoDate, isDateInRange } from '../../domain/dates';
 import { createMention, type Mention, selectWithin, type Span } from '../spans';
-import { findHeaderCell, getLeftLabelCells } from '../text/labelCells';
+import { findHeaderCell, getLeftLabelCells, isInContextOf } from '../text/labelCells';
 import { getLeadingSpan, getSentence, isInRunningText } from '../text/sentences';
 import { getTerms, hasTerm, isFollowedBy, isPrecededBy, selectTerms } from '../text/terms';
 import type { DateMention, DurationMention, ParsedText } from '../text/types';
@@ -68,12 +68,14 @@ export function selectNetDeadline(
   return null;
 }
 
-/** "Bitte überweisen Sie den Betrag bis …", "wird am … abgebucht". */
+/** "Bitte überweisen Sie den Betrag bis …", "wird am … abgebucht", "2. Rate …". */
 function isRequestedPaymentDate(content: ParsedText, date: DateMention): boolean {
   if (date.labels.some((label) => label !== 'otherDate')) return false;
   const sentence = getSentence(content, date);
   if (selectTerms(content, sentence, ['paymentReceived', 'refund', 'termination']).length > 0)
     return false;
+  if (!isInRunningText(content, date) && isInContextOf(content, date, ['instalment']))
+    return !isPrecededBy(content, date, 'dated');
   if (isPrecededBy(content, date, 'until', 2)) return isAboutPayment(content, date);
   return isPrecededBy(content, date, 'on') && hasTerm(content, sentence, 'fallsDue');
 }

@@ -22,8 +22,9 @@ const DIGITS_BY_LETTER: Record<string, string> = {
 /** After the check digits, an Italian IBAN has one letter and a British or Dutch one has four. */
 const LEADING_LETTER_COUNTS = [0, 1, 4];
 
-const IBAN_START = /(?:\b|(?<=IBAN))[A-Z1l][A-Z](?: ?[\dOoIlSB]){2}(?=[ -]?[A-Z\d])/g;
+const IBAN_START = /[A-Z1l][A-Z](?<=(?:\b|IBAN)..)(?: ?[\dOoIlSB]){2}(?=[ -]?[A-Z\d])/g;
 const MAX_PRINTED_IBAN_LENGTH = 50;
+const LOWER_CASE_WORD = /[a-z]{4}/;
 const QR_REFERENCE = /\b[\dO](?: ?[\dOoIlSB]){26}\b/g;
 const CREDITOR_REFERENCE = /\bRF[\dOIlSB]{2}(?: ?[A-Z\d]{1,4}){1,6}\b/g;
 
@@ -61,8 +62,9 @@ function readIban(text: string, start: number): Mention<string> | null {
 
   const printedText = text.slice(start, start + MAX_PRINTED_IBAN_LENGTH);
   const characters = Array.from(printedText.matchAll(/[A-Za-z\d]/g)).slice(0, length);
-  const code = country + characters.slice(2).join('').toUpperCase();
-  const iban = listReadings(code).find(isReadCorrectly);
+  const account = characters.slice(2).join('');
+  if (characters.length < length || LOWER_CASE_WORD.test(account)) return null;
+  const iban = listReadings(country + account.toUpperCase()).find(isReadCorrectly);
   return iban ? { value: iban, start, end: start + (characters.at(-1)?.index ?? 0) + 1 } : null;
 }
 
@@ -77,9 +79,10 @@ function isReadCorrectly(iban: string): boolean {
 function listReadings(code: string): string[] {
   const head = code.slice(0, 2) + restoreDigits(code.slice(2, 4));
   const body = code.slice(4);
-  return [body.length, ...LEADING_LETTER_COUNTS].map(
+  const readings = [body.length, ...LEADING_LETTER_COUNTS].map(
     (letterCount) => head + body.slice(0, letterCount) + restoreDigits(body.slice(letterCount)),
   );
+  return [...new Set(readings)];
 }
 
 function restoreDigits(text: string): string {

@@ -8,7 +8,7 @@ import { joinCells } from './joinCells';
 import type { Cell, Fragment, Layout } from './types';
 
 /** White space, and the dots or underscores that lead from a label to its value. */
-const SPACING = /(?:[\s\u200b]|[._]{3,}|…)+/g;
+const SPACING = /(?! [^\s._…])(?:[\s\u200b…]|[._]{3,})+/g;
 const LIGATURE = /[\ufb00-\ufb06]/g;
 const LETTER_SPACED_WORD = /(?<!\S)(?:[A-ZÀ-Ü] ){4,30}[A-ZÀ-Ü](?!\S)/g;
 /** What text recognition makes of table borders and paper edges. */

@@ -12,14 +12,24 @@ const MIN_VOTE_MARGIN = 1.5;
 const MIN_RUN = 0.1;
 /** Ascenders and descenders shift the center of a box. In line heights. */
 const CENTER_TOLERANCE = 0.35;
+const MIN_LEVEL_SHARE = 0.05;
 const MIN_HEIGHT_RATIO = 0.25;
 
 /** Rotates the fragments of a tilted photo so that its rows are level, and sorts them from the top. */
 export function deskewFragments(fragments: Fragment[]): Fragment[] {
   const sortedFragments = sortFromTop(fragments);
-  const slope = estimateSlope(sortedFragments);
+  const slope = hasExactRows(sortedFragments) ? 0 : estimateSlope(sortedFragments);
   if (slope === 0) return sortedFragments;
   return sortFromTop(fragments.map((fragment) => rotateFragment(fragment, slope)));
+}
+
+/** True for a PDF or a flatbed scan, where boxes in a row share their top and bottom edges. */
+function hasExactRows(sortedFragments: Fragment[]): boolean {
+  const levelFragments = sortedFragments.filter(({ top, bottom }, index) => {
+    const next = sortedFragments[index + 1];
+    return next?.top === top && next.bottom === bottom;
+  });
+  return levelFragments.length > Math.max(2, sortedFragments.length * MIN_LEVEL_SHARE);
 }
 
 /** Boxes carry no angle. All pairs from one row agree on a slope, while other pairs scatter. */

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
 import { findIndexFrom, selectWithin, type Span } from '../spans';
 import {
   getEdgeKeys,
@@ -17,23 +19,21 @@ const MAX_SKIPPED_WORD_COUNT = 2;
 /** Every occurrence of every phrase, overlapping ones included, sorted by `start`. */
 export function findTerms(tokens: Token[]): Term[] {
   const lexicon = getLexicon();
-  const keysByWord = new Map<string, string[]>();
-  for (const { text } of tokens) {
-    if (!keysByWord.has(text)) keysByWord.set(text, getEdgeKeys(lexicon, text));
-  }
+  const getKeys = memoize((word: string) => getEdgeKeys(lexicon, word));
+  const keysByToken = tokens.map((token) => getKeys(token.text));
   const terms: Term[] = [];
 
   function followEdges(node: PhraseNode, start: number, index: number, skipCount: number): void {
     const token = tokens[index];
     if (!token) return;
-    for (const key of keysByWord.get(token.text) ?? []) {
+    keysByToken[index]?.forEach((key) => {
       const child = node.children.get(key);
-      if (!child) continue;
-      for (const { concept, value } of child.meanings) {
-        terms.push({ concept, value, start, end: token.end });
-      }
+      if (!child) return;
+      child.meanings.forEach(({ concept, value }) =>
+        terms.push({ concept, value, start, end: token.end }),
+      );
       if (child.children.size > 0) followEdges(child, start, index + 1, 0);
-    }
+    });
     const canSkip = node !== lexicon.root && skipCount < MAX_SKIPPED_WORD_COUNT;
     if (canSkip && lexicon.linkingWords.has(token.text)) {
       followEdges(node, start, index + 1, skipCount + 1);

@@ -111,6 +111,7 @@ export const de: Vocabulary = {
     endOfMonth: `zum monatsende, auf monatsende`,
     immediately: `sofort, bei erhalt, nach erhalt, nach rechnungserhalt, bei rechnungserhalt`,
     paymentReceived: `berücksichtig*, verbucht*, eingegangene*, zahlungseingänge, dankend erhalten`,
+    instalment: `rate, teilzahlung, teilrechnung`,
     refund: `*erstattung, erstatte*, zurückerstatte*, rückzahlung, auszahlung, ausbezahlt,
       guthaben, gutgeschrieben`,
     debtorAccount: `ihrem konto, ihres kontos, ihr konto, ihrem bankkonto, ihre iban,

@@ -89,6 +89,7 @@ export const en: Vocabulary = {
     immediately: `on receipt, upon receipt, immediately, immediate`,
     paymentReceived: `payments received, payment received, payments made after,
       taken into account, reflected, last payment`,
+    instalment: `instalment, installment`,
     refund: `refund*, reimburs*, credited, payout*`,
     debtorAccount: `your account, your bank account, your iban, debited, direct debit, mandate`,
 

@@ -95,6 +95,7 @@ export const fr: Vocabulary = {
     immediately: `à réception, dès réception, à la réception, comptant, immédiat, immédiatement`,
     paymentReceived: `pris en compte, pris en considération, tenu compte, tient compte,
       comptabilisé*, enregistrés, reçus`,
+    instalment: `tranche, mensualité`,
     refund: `rembours*, restitu*, en votre faveur, crédité*`,
     debtorAccount: `votre compte, votre iban, vos coordonnées bancaires, compte débité,
       compte à débiter, prélevé*, prélèvement, rum`,

@@ -84,6 +84,7 @@ export const it: Vocabulary = {
     endOfMonth: `fine mese, fm, f m, dffm`,
     immediately: `a vista, vista fattura, al ricevimento, alla ricezione, immediato`,
     paymentReceived: `registrati, pervenuti, contabilizzat*, considerat*, risultano pagate`,
+    instalment: `rata`,
     refund: `rimbors*, restitu*, accreditat*, a suo favore`,
     debtorAccount: `suo conto, tuo conto, vostro conto, conto di addebito, addebit*,
       domiciliazione, sdd`,

@@ -69,6 +69,7 @@ interface Phrases {
   endOfMonth: PhraseList;
   immediately: PhraseList;
   paymentReceived: PhraseList;
+  instalment: PhraseList;
   /** Money that goes to the customer. */
   refund: PhraseList;
   /** Introduces the customer's own IBAN. */

@@ -15,8 +15,11 @@ const POSTAL_CODE =
   /(?:^|[\s,-])\d{4,5},? (?:- )?[A-ZÀ-Ü][A-Za-zÀ-ÿ]|\b[A-Z]{2},? \d{5}\b|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]\b/;
 const STATE = /^, [A-Z]{2}\b/;
 const LOWER_CASE_WORDS = /(?: [a-zß-ÿ]{1,20}){3}/;
-const MAX_LETTERHEAD_Y = 0.3;
 const TOP_ROW_COUNT = 3;
+const MAX_RUNNING_HEADER_Y = 0.15;
+const MAX_LETTERHEAD_Y = 0.3;
+const MAX_ADDRESS_Y = 0.45;
+const MIN_SIGNATURE_Y = 0.8;
 const MIN_FOOTER_Y = 0.88;
 const MAX_ADDRESS_LINE_COUNT = 4;
 const CONTACT_LINE_COUNT = 2;
@@ -27,7 +30,7 @@ const MIN_LARGE_PRINT_HEIGHT = 1.35;
 /** The names that start a line outside running text, with the evidence of their position. */
 export function findLineNames(content: ParsedText): Candidate[] {
   const names = content.cells
-    .filter((cell) => getSentence(content, cell).start === cell.start)
+    .filter((cell) => canStartWithName(content, cell))
     .flatMap((cell) => readLineName(content, cell) ?? []);
   // Text recognition finds short words in a logo or in the table under the page.
   const firstName = names.find(({ value }) => /[a-zà-ÿ]{4}/i.test(value) || hasLegalForm(value));
@@ -35,6 +38,13 @@ export function findLineNames(content: ParsedText): Candidate[] {
     ...(name === firstName ? appendSecondLine(content, name) : name),
     evidence: collectEvidence(content, name, name === firstName),
   }));
+}
+
+/** Leaves out the middle of a page, which holds the line items. */
+function canStartWithName(content: ParsedText, cell: Cell): boolean {
+  const maxHeaderY = cell.pageIndex === 0 ? MAX_ADDRESS_Y : MAX_RUNNING_HEADER_Y;
+  if (cell.pageY > maxHeaderY && cell.pageY < MIN_SIGNATURE_Y) return false;
+  return /^.{0,8}[a-z]{2}/i.test(cell.text) && getSentence(content, cell).start === cell.start;
 }
 
 function readLineName(content: ParsedText, cell: Cell): Mention<string> | null {
