@@ -1,55 +1,81 @@
 import { clamp } from 'es-toolkit/math/clamp';
 
-import type { Corners, GrayscaleImage, Point, Size } from '../../domain/geometry';
+import type { Corners, GrayscaleImage, Size } from '../../domain/geometry';
 import { halveImage, removeThinLines } from './filters';
 import { findEdgePoints } from './findEdgePoints';
 import { findLines } from './findLines';
-import { findOutline } from './findOutline';
-import { hasPrintOutside } from './hasPrintOutside';
+import { findOutlines } from './findOutlines';
+import { findPrint } from './findPrint';
 import {
+  containsPoint,
   expandQuadrilateral,
   getDirection,
   getSides,
   type Quadrilateral,
-  type Vector,
 } from './plane';
+import { measureTilesOutside, TILE_SIZE, type Tile } from './tiles';
 
 /** The longer edge, in pixels, of the image that the thresholds in this directory assume. */
 export const DETECTION_EDGE = 400;
 
 /** In pixels. A strip of table in the result is better than a missing strip of paper. */
-const CROP_MARGIN = 1.5;
+const CROP_MARGIN = 2;
 
-/** How many pixels a corner may lie outside the image and still be moved onto its border. */
-const MAX_OVERHANG = 3;
+/** In pixels: how far the edge of the paper may be from the fitted outline. */
+const OUTLINE_TOLERANCE = 4;
+
+/** Cameras expose a white table darker than this; scanners and screens do not. */
+const SCAN_WHITE_LEVEL = 245;
+
+const MAX_ATTEMPTS = 3;
 
 /** Returns the corners of the one sheet of paper in `image`, or null to keep the whole image. */
 export function detectPageCorners(image: GrayscaleImage): Corners | null {
-  const surfaces = removeThinLines(halveImage(image));
-  const lines = findLines(findEdgePoints(surfaces), surfaces);
-  const halfSizeOutline = findOutline(lines, surfaces);
-  if (!halfSizeOutline) return null;
-
-  const outline = halfSizeOutline.map(({ x, y }) => ({ x: 2 * x, y: 2 * y })) as Quadrilateral;
-  if (!outline.every((vertex) => isInFrame(vertex, image))) return null;
-  if (hasPrintOutside(image, expandQuadrilateral(outline, 4))) return null;
-  return convertToCorners(expandQuadrilateral(outline, CROP_MARGIN), image);
+  const outline = selectOutline(findCandidates(image), image);
+  return outline && convertToCorners(expandQuadrilateral(outline, CROP_MARGIN), image);
 }
 
-function isInFrame({ x, y }: Vector, { width, height }: Size): boolean {
-  return Math.max(-x, -y, x - width, y - height) <= MAX_OVERHANG;
+/** Half the resolution is enough for the edges of a page, at a quarter of the cost. */
+function findCandidates(image: GrayscaleImage): Quadrilateral[] {
+  const surfaces = removeThinLines(halveImage(image));
+  const lines = findLines(findEdgePoints(surfaces), surfaces);
+  return findOutlines(lines, surfaces).map(
+    (outline) => outline.map(({ x, y }) => ({ x: 2 * x, y: 2 * y })) as Quadrilateral,
+  );
+}
+
+/** Print outside a candidate shows that it is only part of the content, so a larger one is tried. */
+function selectOutline(candidates: Quadrilateral[], image: GrayscaleImage): Quadrilateral | null {
+  let outline = candidates[0];
+  for (let attempt = 0; outline && attempt < MAX_ATTEMPTS; attempt++) {
+    const tiles = measureTilesOutside(image, expandQuadrilateral(outline, OUTLINE_TOLERANCE));
+    if (isMarginOfScan(tiles)) return null;
+    const print = findPrint(tiles, image);
+    if (print.length === 0) return outline;
+
+    const requiredPoints = [...expandQuadrilateral(outline, -2 * OUTLINE_TOLERANCE), ...print];
+    outline = candidates.find((candidate) => {
+      const interior = expandQuadrilateral(candidate, -TILE_SIZE / 2);
+      return requiredPoints.every((point) => containsPoint(interior, point));
+    });
+  }
+  return null;
+}
+
+function isMarginOfScan(tiles: Tile[]): boolean {
+  const whiteTiles = tiles.filter(({ brightness }) => brightness >= SCAN_WHITE_LEVEL);
+  return whiteTiles.length >= tiles.length / 2;
 }
 
 /** The top side is the one that points most nearly to the right, so the crop rotates least. */
 function convertToCorners(outline: Quadrilateral, { width, height }: Size): Corners {
   const cosines = getSides(outline).map(([start, end]) => getDirection(start, end).x);
   const topIndex = cosines.indexOf(Math.max(...cosines));
-  const [topLeft, topRight, bottomRight, bottomLeft] = [
-    ...outline.slice(topIndex),
-    ...outline.slice(0, topIndex),
-  ].map(({ x, y }): Point => ({
+  const points = outline.map(({ x, y }) => ({
     x: clamp(x / width, 0, 1),
     y: clamp(y / height, 0, 1),
-  })) as Quadrilateral;
+  }));
+  const orderedPoints = [...points.slice(topIndex), ...points.slice(0, topIndex)];
+  const [topLeft, topRight, bottomRight, bottomLeft] = orderedPoints as Quadrilateral;
   return { topLeft, topRight, bottomRight, bottomLeft };
 }

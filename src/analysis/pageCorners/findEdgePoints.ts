@@ -2,10 +2,10 @@ import type { GrayscaleImage } from '../../domain/geometry';
 import type { Vector } from './plane';
 
 export interface EdgePoint extends Vector {
-  /** The direction towards the brighter side, in whole degrees from 0 to 359. */
+  /** The direction across the edge, in radians from 0 to π. */
   angle: number;
-  /** The difference between the two sides in gray levels. */
-  contrast: number;
+  /** The square root of the contrast, so that a long faint edge outweighs a short strong one. */
+  weight: number;
 }
 
 /** Low enough for white paper on a light table, and above the noise of a downscaled photo. */
@@ -14,7 +14,10 @@ const MIN_CONTRAST = 3;
 /** The sum of the weights on one side of the Sobel kernel. */
 const SOBEL_GAIN = 4;
 
-/** The pixels where the Sobel gradient has a maximum across the edge. */
+/** Bounds the running time on a textured table. */
+const MAX_POINT_COUNT = 3000;
+
+/** The strongest pixels where the Sobel gradient has a maximum across the edge. */
 export function findEdgePoints(image: GrayscaleImage): EdgePoint[] {
   const { width } = image;
   const { gradientsX, gradientsY } = calculateGradients(image);
@@ -33,11 +36,11 @@ export function findEdgePoints(image: GrayscaleImage): EdgePoint[] {
     points.push({
       x: (index % width) + 0.5,
       y: Math.floor(index / width) + 0.5,
-      angle: Math.round((Math.atan2(gradientY, gradientX) * 180) / Math.PI + 360) % 360,
-      contrast: Math.sqrt(squaredMagnitude) / SOBEL_GAIN,
+      angle: (Math.atan2(gradientY, gradientX) + Math.PI) % Math.PI,
+      weight: Math.round(Math.sqrt(Math.sqrt(squaredMagnitude) / SOBEL_GAIN)),
     });
   }
-  return points;
+  return points.sort((a, b) => b.weight - a.weight).slice(0, MAX_POINT_COUNT);
 }
 
 function calculateGradients({ width, height, pixels }: GrayscaleImage): {

@@ -15,13 +15,18 @@ export interface Line {
 /** The vertices of a convex quadrilateral in clockwise order. */
 export type Quadrilateral = [Vector, Vector, Vector, Vector];
 
-export function createLine(normalAngle: number, offset: number): Line {
-  return { normal: { x: Math.cos(normalAngle), y: Math.sin(normalAngle) }, offset };
+export function createUnitVector(angle: number): Vector {
+  return { x: Math.cos(angle), y: Math.sin(angle) };
 }
 
 /** Positive on the side that the normal of `line` points to. */
 export function getSignedDistance({ normal, offset }: Line, point: Vector): number {
   return normal.x * point.x + normal.y * point.y - offset;
+}
+
+/** The coordinate of `point` along `line`. */
+export function getPositionOnLine({ normal }: Line, point: Vector): number {
+  return getCrossProduct(normal, point);
 }
 
 export function getDistance(start: Vector, end: Vector): number {
@@ -38,7 +43,7 @@ export function getDirection(start: Vector, end: Vector): Vector {
   return { x: (end.x - start.x) / length, y: (end.y - start.y) / length };
 }
 
-export function translatePoint(point: Vector, direction: Vector, distance: number): Vector {
+function translatePoint(point: Vector, direction: Vector, distance: number): Vector {
   return { x: point.x + direction.x * distance, y: point.y + direction.y * distance };
 }
 
@@ -60,6 +65,7 @@ export function getSides([a, b, c, d]: Quadrilateral): [Vector, Vector][] {
   ];
 }
 
+/** Negative if the vertices are in counterclockwise order. */
 export function getArea(quadrilateral: Quadrilateral): number {
   return sumBy(getSides(quadrilateral), ([start, end]) => getCrossProduct(start, end)) / 2;
 }
@@ -71,4 +77,19 @@ export function expandQuadrilateral([a, b, c, d]: Quadrilateral, distance: numbe
     return translatePoint(moved, getDirection(next, vertex), distance);
   }
   return [moveVertex(d, a, b), moveVertex(a, b, c), moveVertex(b, c, d), moveVertex(c, d, a)];
+}
+
+export function containsPoint(quadrilateral: Quadrilateral, point: Vector): boolean {
+  // Array destructuring would allocate an iterator on each of several thousand calls.
+  const { 0: a, 1: b, 2: c, 3: d } = quadrilateral;
+  return (
+    isClockwise(a, b, point) &&
+    isClockwise(b, c, point) &&
+    isClockwise(c, d, point) &&
+    isClockwise(d, a, point)
+  );
+}
+
+function isClockwise(a: Vector, b: Vector, c: Vector): boolean {
+  return (b.x - a.x) * (c.y - a.y) >= (b.y - a.y) * (c.x - a.x);
 }

@@ -1,0 +1,115 @@
+import * as fc from 'fast-check';
+
+import { classifyCrop } from '../../../test/photos/classifyCrop';
+import { generatePhoto } from '../../../test/photos/generatePhoto';
+import { VISIBLE_EDGE_SCENES } from '../../../test/photos/scenes';
+import { detectPageCorners } from './detectPageCorners';
+
+const WIDTH = 300;
+const HEIGHT = 400;
+const DARK_TABLE = 70;
+const PAPER = 220;
+const INK = 30;
+const PAGE = { x: 44, y: 60, width: 212, height: 280, level: PAPER };
+
+function createImage(backgroundLevel, rectangles) {
+  const pixels = new Uint8Array(WIDTH * HEIGHT).fill(backgroundLevel);
+  for (const { x, y, width, height, level } of rectangles) {
+    for (let row = y; row < y + height; row++) {
+      pixels.fill(level, row * WIDTH + x, row * WIDTH + x + width);
+    }
+  }
+  return { width: WIDTH, height: HEIGHT, pixels };
+}
+
+function createWord(x, y, level) {
+  return [0, 4, 9, 13, 18, 22].map((offset) => ({ x: x + offset, y, width: 2, height: 3, level }));
+}
+
+function matchRectangle({ x, y, width, height }) {
+  const cropMargin = 2;
+  const left = expect.closeTo((x - cropMargin) / WIDTH);
+  const right = expect.closeTo((x + width + cropMargin) / WIDTH);
+  const top = expect.closeTo((y - cropMargin) / HEIGHT);
+  const bottom = expect.closeTo((y + height + cropMargin) / HEIGHT);
+  return {
+    topLeft: { x: left, y: top },
+    topRight: { x: right, y: top },
+    bottomRight: { x: right, y: bottom },
+    bottomLeft: { x: left, y: bottom },
+  };
+}
+
+describe('detectPageCorners', () => {
+  it('returns the corners as fractions of the image, with a margin', () => {
+    expect(detectPageCorners(createImage(DARK_TABLE, [PAGE]))).toEqual(matchRectangle(PAGE));
+  });
+
+  it('includes a dark header band that reaches the edges of the page', () => {
+    const band = { ...PAGE, height: 40, level: INK };
+    const image = createImage(DARK_TABLE, [PAGE, band, ...createWord(70, 78, PAPER)]);
+    expect(detectPageCorners(image)).toEqual(matchRectangle(PAGE));
+  });
+
+  it('includes the part of the page in a hard shadow', () => {
+    const shadedTable = { x: 0, y: 280, width: WIDTH, height: 120, level: DARK_TABLE / 2 };
+    const shadedPaper = { ...PAGE, y: 280, height: 60, level: PAPER / 2 };
+    const image = createImage(DARK_TABLE, [PAGE, shadedTable, shadedPaper]);
+    expect(detectPageCorners(image)).toEqual(matchRectangle(PAGE));
+  });
+
+  it('excludes a pen beside the page', () => {
+    const pen = { x: 272, y: 100, width: 9, height: 150, level: 180 };
+    expect(detectPageCorners(createImage(DARK_TABLE, [PAGE, pen]))).toEqual(matchRectangle(PAGE));
+  });
+
+  it('returns null when a word lies outside the outline', () => {
+    const image = createImage(DARK_TABLE, [PAGE, ...createWord(70, 30, PAPER)]);
+    expect(detectPageCorners(image)).toBeNull();
+  });
+
+  it('returns null for a tinted box on a scanned page', () => {
+    expect(detectPageCorners(createImage(255, [PAGE, ...createWord(70, 90, INK)]))).toBeNull();
+  });
+
+  it('returns null when the page leaves the frame past a fold', () => {
+    const lowerPanel = { ...PAGE, y: 340, height: 60, level: 180 };
+    expect(detectPageCorners(createImage(DARK_TABLE, [PAGE, lowerPanel]))).toBeNull();
+  });
+
+  it('returns null for a rectangle too small to be the page', () => {
+    expect(
+      detectPageCorners(createImage(DARK_TABLE, [{ ...PAGE, width: 60, height: 60 }])),
+    ).toBeNull();
+  });
+
+  it('returns null for a uniform image', () => {
+    expect(detectPageCorners(createImage(PAPER, []))).toBeNull();
+  });
+
+  it('returns null for any image of a few pixels', () => {
+    const dimension = fc.integer({ min: 0, max: 20 });
+    const bytes = fc.uint8Array({ minLength: 400, maxLength: 400 });
+    fc.assert(
+      fc.property(dimension, dimension, bytes, (width, height, pixels) => {
+        const image = { width, height, pixels: pixels.slice(0, width * height) };
+        expect(detectPageCorners(image)).toBeNull();
+      }),
+      { seed: 1, numRuns: 50 },
+    );
+  });
+});
+
+describe('detectPageCorners on generated photos', () => {
+  it.each(Object.keys(VISIBLE_EDGE_SCENES))('finds the page in the scene %s', (sceneName) => {
+    const photo = generatePhoto(sceneName, 1);
+    expect(classifyCrop(photo, detectPageCorners(photo.image))).toBe('accurate');
+  });
+
+  it.each(['fillsFrame', 'partlyOutside', 'twoSheets', 'screenshot'])(
+    'returns null for the scene %s',
+    (sceneName) => {
+      expect(detectPageCorners(generatePhoto(sceneName, 1).image)).toBeNull();
+    },
+  );
+});
