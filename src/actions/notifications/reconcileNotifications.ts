@@ -72,10 +72,7 @@ async function runReconciliation(
       scheduledReminders,
       reconciledDate,
     }),
-    submissions: [
-      ...submissions.delivered.map((entry) => ({ ...entry, contentKey: null })),
-      ...pendingSubmissions,
-    ],
+    submissions: [...submissions.delivered, ...pendingSubmissions],
     summary: summarizePlan(notifications, timing),
     // iOS can refuse requests without permission, for which Upcoming has its own banner.
     hasSchedulingFailed: hasFailed && (await scheduler.getPermission()) === 'granted',

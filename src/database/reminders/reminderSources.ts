@@ -1,7 +1,7 @@
-import { and, eq, gte, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { IsoDate } from '../../domain/dates';
-import type { Document } from '../../domain/document';
+import type { Document, DocumentType } from '../../domain/document';
 import type { TargetKind } from '../../domain/documentStatus';
 import {
   getFirstUpcomingIndex,
@@ -14,6 +14,11 @@ import type { Session } from '../openDatabase';
 import { listDocuments } from '../readDocuments';
 import { billDetails, billSeries, contractDetails } from '../schema/details';
 import { documents } from '../schema/documents';
+import { toJsonObject, toJsonRows } from './jsonRows';
+
+function selectForType<Value>(type: DocumentType, value: SQL<Value>): SQL<Value | null> {
+  return sql`iif(${documents.type} = ${type}, ${value}, null)`;
+}
 
 /** The open documents with a date, and those of `snoozedIds` that the user has not closed. */
 export async function listReminderSources(
@@ -21,31 +26,32 @@ export async function listReminderSources(
   snoozedIds: readonly string[],
 ): Promise<ReminderSource[]> {
   const isSnoozed = and(isOneOf(documents.id, snoozedIds), isNull(documents.closedDate));
-  const rows = await session
-    .select({
+  const payment = toJsonObject({
+    amount: billDetails.amount,
+    currency: billDetails.currency,
+    isPaidAutomatically: billDetails.isPaidAutomatically,
+  });
+  const contract = toJsonObject(getTableColumns(contractDetails));
+  const sources = toJsonRows({
+    deadline: toJsonObject({
       documentId: documents.id,
       title: documents.title,
       kind: sql<TargetKind>`${documents.targetKind}`,
       targetDate: sql<IsoDate>`${documents.targetDate}`,
       offsets: documents.reminderOffsets,
-      payment: {
-        currency: billDetails.currency,
-        amount: billDetails.amount,
-        isPaidAutomatically: billDetails.isPaidAutomatically,
-      },
-      intervalMonths: billSeries.intervalMonths,
-      contract: contractDetails,
-    })
+      payment: selectForType('bill', payment),
+    }),
+    contract: selectForType('contract', contract),
+    intervalMonths: billSeries.intervalMonths,
+  });
+  const [result] = await session
+    .select({ sources })
     .from(documents)
     .leftJoin(billDetails, eq(billDetails.documentId, documents.id))
     .leftJoin(billSeries, and(eq(billSeries.id, billDetails.seriesId), billDetails.isGenerated))
     .leftJoin(contractDetails, eq(contractDetails.documentId, documents.id))
     .where(and(or(eq(documents.isOpen, true), isSnoozed), isNotNull(documents.targetDate)));
-  return rows.map(({ contract, intervalMonths, ...deadline }) => ({
-    deadline,
-    contract,
-    intervalMonths,
-  }));
+  return result?.sources ?? [];
 }
 
 /** The series that have not ended. */

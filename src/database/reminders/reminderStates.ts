@@ -7,6 +7,7 @@ import { isOneOf } from '../bulkStatements';
 import type { Session } from '../openDatabase';
 import { documents } from '../schema/documents';
 import { reminders } from '../schema/reminders';
+import { toJsonRows } from './jsonRows';
 
 function hasDocument(condition: SQL | undefined): SQL {
   return exists(
@@ -19,15 +20,13 @@ async function listIds(session: Session, condition: SQL | undefined): Promise<st
   return rows.map(({ id }) => id);
 }
 
-export function listScheduledReminders(session: Session): Promise<StoredReminder[]> {
-  return session
-    .select({
-      id: reminders.id,
-      fireAt: reminders.fireAt,
-      notificationId: reminders.notificationId,
-    })
+export async function listScheduledReminders(session: Session): Promise<StoredReminder[]> {
+  const { id, fireAt, notificationId } = reminders;
+  const [result] = await session
+    .select({ rows: toJsonRows({ id, fireAt, notificationId }) })
     .from(reminders)
     .where(eq(reminders.state, 'scheduled'));
+  return result?.rows ?? [];
 }
 
 /** The rows of open documents that a wrong clock marked as `fired` before their time. */

@@ -10,7 +10,7 @@ import { includesOccurrence, type ClassifiedSubmissions, type Submission } from 
 import type { Timing } from './timing';
 
 /** iOS keeps 64 pending requests. One is the "open the app" notice and one the test reminder. */
-export const MAX_REMINDER_DAYS = 62;
+const MAX_REMINDER_DAYS = 62;
 
 type Schedule = Pick<Submission, 'id' | 'fireDate' | 'fireTime' | 'fireAt'>;
 

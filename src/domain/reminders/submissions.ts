@@ -43,7 +43,9 @@ export function classifySubmissions(
   const recent = submissions.filter(({ fireDate }) => fireDate >= timing.earliestFireDate);
   return {
     pending: recent.filter((entry) => scheduledIds.has(entry.id) && canStillArrive(entry, timing)),
-    delivered: recent.filter((entry) => !scheduledIds.has(entry.id) && isDue(entry, timing)),
+    delivered: recent
+      .filter((entry) => !scheduledIds.has(entry.id) && isDue(entry, timing))
+      .map((entry) => ({ ...entry, contentKey: null })),
   };
 }
 
