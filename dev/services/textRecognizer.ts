@@ -7,7 +7,7 @@ import { joinLineFragments, type TextRun } from './lineFragments';
 import { scanQrCodes } from './qrDecoder';
 
 /** From 0 to 100. Tesseract reads rules and perforations as words of low confidence. */
-const MIN_WORD_CONFIDENCE = 30;
+const MIN_WORD_CONFIDENCE = 50;
 
 const loadWorker = once(async () => {
   const { createWorker, OEM, PSM } = await import('tesseract.js');
