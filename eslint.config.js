@@ -45,7 +45,7 @@ const importZones = [
     from: './src',
     except: [directory, ...allowedDirectories].map((name) => `./${name}`),
   })),
-  { target: './src/*.tsx', from: './src/platform' },
+  { target: ['./src/App.tsx', './src/shell'], from: './src/platform' },
   { target: './src', from: ['./dev', './test', './scripts'] },
   { target: './src/!(platform)/**', from: './modules' },
 ];

@@ -1,7 +1,6 @@
 const preset = require('jest-expo/jest-preset');
 
 const esmPackages = [
-  '@gorhom/portal',
   '@shopify/flash-list',
   'fast-check',
   'lucide-react-native',

@@ -60,3 +60,7 @@ export function listStaleDocuments(session: Session, today: IsoDate): Promise<Do
     or(lte(documents.nextRefreshDate, today), gt(documents.refreshedDate, today)),
   );
 }
+
+export function listOpenDocuments(session: Session): Promise<Document[]> {
+  return listDocuments(session, eq(documents.isOpen, true));
+}

@@ -27,6 +27,11 @@ export function isRenewing(terms: ContractTerms): boolean {
   return terms.renewalMonths > 0;
 }
 
+/** False for a contract that ends by itself without notice. */
+export function hasNoticeDeadline(terms: ContractTerms): boolean {
+  return isRenewing(terms) || terms.noticeValue > 0;
+}
+
 /** The last weekday on which notice arrives in time. */
 export function getLastNoticeDate(cancelDeadline: IsoDate): IsoDate {
   let date = addDays(cancelDeadline, -1);

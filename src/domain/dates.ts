@@ -19,7 +19,7 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 const SUNDAY = 0;
 const SATURDAY = 6;
 
-// Day arithmetic runs once per list row and reminder. It uses UTC epoch time because parsing with
+// Date arithmetic runs once per list row and reminder. It uses UTC epoch time because each call to
 // luxon costs about 60 µs on Hermes.
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
@@ -32,8 +32,10 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 
 /** Clamps to the last day of a shorter month, so callers add a total and never add repeatedly. */
 export function addMonths(date: IsoDate, monthCount: number): IsoDate {
-  const start = DateTime.fromMillis(Date.parse(date), { zone: 'utc' });
-  return toIsoDate(start.plus({ months: monthCount }));
+  const monthIndex = getMonthNumber(date) - 1 + monthCount;
+  const sameDay = Date.UTC(getYear(date), monthIndex, Number(date.slice(8)));
+  const lastDay = Date.UTC(getYear(date), monthIndex + 1, 0);
+  return new Date(Math.min(sameDay, lastDay)).toISOString().slice(0, 10);
 }
 
 /** The difference between the two calendar months, ignoring the day. */

@@ -54,17 +54,21 @@ const billInputSchema = z
     reusesPaymentSlip: z.boolean().nullable(),
     appliesToLaterPeriods: z.boolean(),
   })
-  .superRefine((bill, context) => {
-    const referenceError = bill.reference && findReferenceError(bill.reference, bill.iban);
-    if (referenceError) addFieldError(context, 'reference', referenceError);
-    if (bill.intervalMonths === null) return;
-    if (bill.reusesPaymentSlip === null && (bill.reference ?? bill.qrPayload) !== null) {
-      addFieldError(context, 'reusesPaymentSlip', 'paymentSlipAnswerRequired');
-    }
-    if (bill.recurrenceEndDate !== null && bill.recurrenceEndDate < bill.dueDate) {
-      addFieldError(context, 'recurrenceEndDate', 'endBeforeDueDate');
-    }
-  });
+  .superRefine(
+    (bill, context) => {
+      const referenceError = bill.reference && findReferenceError(bill.reference, bill.iban);
+      if (referenceError) addFieldError(context, 'reference', referenceError);
+      if (bill.intervalMonths === null) return;
+      if (bill.reusesPaymentSlip === null && (bill.reference ?? bill.qrPayload) !== null) {
+        addFieldError(context, 'reusesPaymentSlip', 'paymentSlipAnswerRequired');
+      }
+      if (bill.recurrenceEndDate !== null && bill.recurrenceEndDate < bill.dueDate) {
+        addFieldError(context, 'recurrenceEndDate', 'endBeforeDueDate');
+      }
+    },
+    // Also while other fields are invalid, so that a failed checksum shows before a date is chosen.
+    { when: () => true },
+  );
 
 const warrantyInputSchema = z
   .object({

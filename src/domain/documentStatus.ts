@@ -5,7 +5,7 @@ import {
   isRenewing,
 } from './contractPeriods';
 import { addDays, getLaterDate, type IsoDate } from './dates';
-import type { Bill, Contract, Document } from './document';
+import type { Bill, Contract, ContractPeriod, ContractTerms, Document } from './document';
 
 export const TARGET_KINDS = [
   'due',
@@ -22,11 +22,15 @@ export interface Target {
   date: IsoDate;
 }
 
-function getContractTarget({ details, closedDate }: Contract, today: IsoDate): Target {
-  const canGiveNotice = details.noticeValue > 0 && (closedDate ?? today) < details.cancelDeadline;
-  return isRenewing(details) || canGiveNotice
-    ? { kind: 'cancelDeadline', date: getLastNoticeDate(details.cancelDeadline) }
-    : { kind: 'contractEnd', date: getLastDay(details) };
+/** A contract that does not renew counts down to its last day once notice is no longer possible. */
+export function getContractTarget(
+  contract: ContractTerms & ContractPeriod,
+  today: IsoDate,
+): Target {
+  const canGiveNotice = contract.noticeValue > 0 && today < contract.cancelDeadline;
+  return isRenewing(contract) || canGiveNotice
+    ? { kind: 'cancelDeadline', date: getLastNoticeDate(contract.cancelDeadline) }
+    : { kind: 'contractEnd', date: getLastDay(contract) };
 }
 
 /** Null for a document without a date. */
@@ -37,7 +41,7 @@ export function getTarget(document: Document, today: IsoDate): Target | null {
     case 'warranty':
       return { kind: 'warrantyEnd', date: document.details.endDate };
     case 'contract':
-      return getContractTarget(document, today);
+      return getContractTarget(document.details, document.closedDate ?? today);
     case 'other':
       return document.details.expiryDate
         ? { kind: 'expiry', date: document.details.expiryDate }

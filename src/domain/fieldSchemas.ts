@@ -9,6 +9,7 @@ import { MAX_OFFSET_COUNT, MAX_OFFSET_DAYS } from './reminderOffsets';
 /** The message of every validation issue. Screens translate it. */
 export type FieldErrorCode =
   | AmountError
+  | 'currencyMismatch'
   | 'typeRequired'
   | 'titleRequired'
   | 'titleTooLong'

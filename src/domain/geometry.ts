@@ -34,3 +34,17 @@ export interface TextBlock extends Box {
 export interface GrayscaleImage extends Size {
   pixels: Uint8Array;
 }
+
+/** The position of `box` on an image of `size`, enlarged by `padding` on each side. */
+export function toFrame(
+  box: Box,
+  size: Size,
+  padding: number,
+): Size & { left: number; top: number } {
+  return {
+    left: box.x * size.width - padding,
+    top: box.y * size.height - padding,
+    width: box.width * size.width + 2 * padding,
+    height: box.height * size.height + 2 * padding,
+  };
+}

@@ -42,6 +42,12 @@ export function parseAmount(text: string): AmountResult {
   return amount > MAX_AMOUNT ? { error: 'amountTooLarge' } : { amount };
 }
 
+/** The currency that a typed or pasted amount names, if any. */
+export function findNamedCurrency(text: string): KnownCurrency | null {
+  if (/eur|€/i.test(text)) return 'EUR';
+  return /chf|fr/i.test(text) ? 'CHF' : null;
+}
+
 /** The locale-independent form of QR-bills and archives: `1234.50`. */
 export function toDecimalString(amount: MinorUnits): string {
   return (amount / 100).toFixed(2);

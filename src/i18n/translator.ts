@@ -31,3 +31,11 @@ void i18n.init({
 export function getTranslator(language: Language): TFunction {
   return i18n.getFixedT(language);
 }
+
+/** Each in its own language, so that users find theirs in an app that they cannot read. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  de: 'Deutsch',
+  fr: 'Français',
+  it: 'Italiano',
+};

@@ -7,5 +7,5 @@ export async function refreshDocuments(context: ActionContext): Promise<void> {
   await context.database.runTransaction((session) =>
     refreshStaleDocuments(session, getToday(context)),
   );
-  await reconcileNotifications(context);
+  await reconcileNotifications(context, { resubmitsAll: true });
 }

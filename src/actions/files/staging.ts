@@ -26,3 +26,11 @@ export async function createNamedFileUri(
   const directoryUri = await createTemporaryDirectory(context);
   return `${directoryUri}/${encodeURIComponent(createFileName(title, extension))}`;
 }
+
+/** Never rejects: whatever stays is in the cache directory, where nothing refers to it. */
+export async function deleteTemporaryFiles(
+  context: ActionContext,
+  uris: readonly string[],
+): Promise<void> {
+  await Promise.allSettled(uris.map((uri) => context.services.fileSystem.deletePath(uri)));
+}
