@@ -1,0 +1,47 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { createStyles } from '../../theme/useTheme';
+
+export const FOOTER_PADDING = SPACING.md;
+
+interface FooterProps extends Pick<ViewProps, 'children' | 'onLayout'> {
+  hasBorder?: boolean;
+}
+
+/** Holds a screen's main buttons above the home indicator. */
+export function Footer({ hasBorder = false, ...props }: FooterProps): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, FOOTER_PADDING);
+  return <View style={[styles.footer, hasBorder && styles.border, { paddingBottom }]} {...props} />;
+}
+
+/** Buttons side by side, or one above the other when their labels do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.buttonRow}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((button) => (
+          <View key={button.key} style={styles.buttonCell}>
+            {button}
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  footer: {
+    gap: SPACING.xs,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: FOOTER_PADDING,
+    backgroundColor: colors.background,
+  },
+  border: { borderTopWidth: 1, borderTopColor: colors.border },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  buttonCell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+}));

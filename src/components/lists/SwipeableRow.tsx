@@ -1,0 +1,113 @@
+import { noop } from 'es-toolkit/function/noop';
+import type { LucideIcon } from 'lucide-react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { Tone } from '../../theme/colors';
+import { SPACING } from '../../theme/metrics';
+import { createStyles, useTheme } from '../../theme/useTheme';
+import { Icon } from '../Icon';
+import { useErrorReporting } from '../overlays/useErrorReporting';
+import { Text } from '../Text';
+import { Touchable, type PressHandler } from '../Touchable';
+
+export interface SwipeAction {
+  name: string;
+  label: string;
+  icon: LucideIcon;
+  tone: Tone;
+  onPress: PressHandler;
+}
+
+interface SwipeableRowProps {
+  /** Identifies the item, because the list reuses the row for other items. */
+  itemKey: string;
+  accessibilityLabel: string;
+  actions: SwipeAction[];
+  onPress: PressHandler;
+  children: ReactNode;
+}
+
+/** A row whose actions a swipe reveals. Screen readers get them as accessibility actions. */
+export function SwipeableRow({
+  itemKey,
+  accessibilityLabel,
+  actions,
+  onPress,
+  children,
+}: SwipeableRowProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const runReportingErrors = useErrorReporting();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [openKey, setOpenKey] = useState<string | null>(null);
+  const isOpen = openKey === itemKey;
+
+  useEffect(() => {
+    if (openKey !== null && !isOpen) swipeableRef.current?.close();
+  }, [isOpen, openKey]);
+
+  function runAction(name: string): unknown {
+    swipeableRef.current?.close();
+    return actions.find((action) => action.name === name)?.onPress();
+  }
+
+  function renderActions(): ReactNode {
+    return (
+      <View aria-hidden={!isOpen} style={styles.actions}>
+        {actions.map(({ name, label, icon, tone }) => (
+          <Touchable
+            key={name}
+            accessibilityLabel={label}
+            tabIndex={isOpen ? 0 : -1}
+            onPress={() => runAction(name)}
+            style={[styles.action, { backgroundColor: colors[tone] }]}
+          >
+            <Icon icon={icon} color="onPrimary" />
+            <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.3}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      enabled={actions.length > 0}
+      overshootRight={false}
+      renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setOpenKey(itemKey)}
+      onSwipeableClose={() => setOpenKey(null)}
+    >
+      <Touchable
+        accessibilityLabel={accessibilityLabel}
+        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          runReportingErrors(() => runAction(nativeEvent.actionName))
+        }
+        feedback="highlight"
+        // A tap on an open row only closes it, which `Swipeable` does.
+        onPress={isOpen ? noop : onPress}
+        style={styles.row}
+      >
+        {children}
+      </Touchable>
+    </Swipeable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { backgroundColor: colors.surface },
+  actions: { flexDirection: 'row' },
+  action: {
+    minWidth: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.lg,
+  },
+}));
