@@ -1,0 +1,167 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { FormProvider, useFormState, type FieldErrors } from 'react-hook-form';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { isStaged } from '../../actions/capture/draftFiles';
+import type { Draft } from '../../actions/drafts/Draft';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { FormContent } from '../../components/layout/FormContent';
+import { StackHeader } from '../../components/layout/Headers';
+import { Screen } from '../../components/layout/Screen';
+import { Row } from '../../components/Row';
+import type { FormValues } from '../../domain/documentForm';
+import { useActionContext } from '../../hooks/appState';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDraft } from '../../hooks/useDrafts';
+import { useLocale } from '../../i18n/useLocale';
+import type { ScreenProps } from '../../navigation/routes';
+import { SCREEN_MARGIN, SPACING, TALL_WINDOW_HEIGHT } from '../../theme/metrics';
+import { useDraftFiles } from '../pages/useDraftFiles';
+import { DocumentFields } from './DocumentFields';
+import { MatchBanner } from './MatchBanner';
+import { PagePreview } from './PagePreview';
+import { createReview, ReviewProvider, type ViewHandle } from './ReviewContext';
+import { TypePicker } from './TypePicker';
+import { useReviewActions } from './useReviewActions';
+import { useReviewForm } from './useReviewForm';
+
+// The form state is read in these two leaves, so that a change of it does not render the fields.
+
+function DiscardGuard({
+  draft,
+  isFinishedRef,
+}: {
+  draft: Draft;
+  isFinishedRef: RefObject<boolean>;
+}): ReactNode {
+  const context = useActionContext();
+  const { isDirty } = useFormState();
+  const [initialFiles] = useState(draft.files);
+  const hasNewPages =
+    draft.files !== initialFiles || draft.files.some((file) => isStaged(context, file));
+  useDiscardGuard(isDirty || hasNewPages, isFinishedRef);
+  return null;
+}
+
+function SaveButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => Promise<unknown>;
+}): ReactNode {
+  return <Button label={label} isBusy={useFormState().isSubmitting} onPress={onPress} />;
+}
+
+function measureTop(view: ViewHandle, container: ViewHandle): Promise<number> {
+  return new Promise((resolve) => view.measureLayout(container, (_left, top) => resolve(top)));
+}
+
+export function ReviewScreen(props: ScreenProps<'Review'>): ReactNode {
+  const { draftId, itemIndex } = props.route.params;
+  const { t } = useLocale();
+  const draft = useDraft(draftId);
+  const [review] = useState(() => createReview(draft, itemIndex));
+  const form = useReviewForm(review.item.values);
+  const { isFinishedRef, saveAndLeave, switchToSavedBill } = useReviewActions(
+    props,
+    draft,
+    review.item,
+  );
+  const { addPages } = useDraftFiles(draftId);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<ViewHandle>(null);
+  // On a short screen, the page and the keyboard together would leave no room for a field.
+  const pinsPreview = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const preview = draft.files.length > 0 && <PagePreview draft={draft} />;
+  const itemCount = draft.items.length;
+
+  async function scrollToFirstError(errors: FieldErrors<FormValues>): Promise<void> {
+    const content = contentRef.current;
+    if (!content) return;
+    const views = [...review.fieldViews].flatMap(([name, view]) =>
+      errors[name] && view ? view : [],
+    );
+    const tops = await Promise.all(views.map((view) => measureTop(view, content)));
+    if (tops.length > 0)
+      scrollRef.current?.scrollTo({ y: Math.max(Math.min(...tops) - SPACING.xxxl, 0) });
+  }
+
+  function submitForm(): Promise<unknown> {
+    Keyboard.dismiss();
+    return form.handleSubmit(saveAndLeave, (errors) => void scrollToFirstError(errors))();
+  }
+
+  function getTitle(): string {
+    if (itemCount > 1) return t('review.title.item', { position: itemIndex + 1, total: itemCount });
+    if (draft.mode !== 'create') return t('detail.edit');
+    return t(
+      draft.origin.typeConfidence === null ? 'review.title.manual' : 'review.title.captured',
+    );
+  }
+
+  return (
+    <ReviewProvider value={review}>
+      <FormProvider {...form}>
+        <DiscardGuard draft={draft} isFinishedRef={isFinishedRef} />
+        <Screen>
+          <StackHeader exit="close" title={getTitle()} />
+          {pinsPreview && preview && <View style={styles.pinnedPreview}>{preview}</View>}
+          <FormContent
+            scrollRef={scrollRef}
+            footer={
+              <SaveButton
+                label={t(itemIndex + 1 < itemCount ? 'review.saveAndNext' : 'review.save')}
+                onPress={submitForm}
+              />
+            }
+          >
+            <View ref={contentRef} collapsable={false} style={styles.content}>
+              {!pinsPreview && preview}
+              {draft.notices.map((notice) => (
+                <Banner key={notice} icon={Info} title={t(`analysis.notice.${notice}`)} />
+              ))}
+              {review.item.isNothingToPay && (
+                <Banner
+                  icon={CircleCheck}
+                  tone="success"
+                  title={t('review.nothingToPay')}
+                  message={t('review.nothingToPayHint')}
+                />
+              )}
+              {draft.mode === 'create' && (
+                <MatchBanner
+                  ownIds={draft.items.map(({ documentId }) => documentId)}
+                  // Switching to a saved bill would drop the slips that are still to be reviewed.
+                  onUpdate={
+                    itemIndex + 1 < itemCount
+                      ? undefined
+                      : (billId) => switchToSavedBill(billId, form.getValues())
+                  }
+                />
+              )}
+              <TypePicker />
+              <DocumentFields />
+              {!preview && (
+                <RowGroup>
+                  <Row icon={Paperclip} title={t('capture.title.morePages')} onPress={addPages} />
+                </RowGroup>
+              )}
+            </View>
+          </FormContent>
+        </Screen>
+      </FormProvider>
+    </ReviewProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinnedPreview: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+  content: { gap: SPACING.md },
+});
