@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import type { DocumentType } from '../../domain/document';
 import type { TermConcept } from '../text/lexicon';
 import { isInRunningText } from '../text/sentences';
-import { getTerms } from '../text/terms';
+import { getTerms, type Term } from '../text/terms';
 import type { DurationTopic, ParsedText } from '../text/types';
 import { findPrintedDueDates } from './extractDueDate';
 import { findDocumentNames, findHeading, type Heading } from './findHeading';
@@ -18,49 +18,97 @@ export interface Classification {
   isReminder: boolean;
 }
 
+/** What a document calls itself in its heading, and which documents it names anywhere. */
+interface Naming {
+  heading: Heading | null;
+  names: Term[];
+}
+
 const MIN_CONFIDENCE = 0.5;
-const HEADING_SCORE = 6;
-/** The score that a type needs to reach `MIN_CONFIDENCE` without a rival. */
-const UNCERTAINTY_SCORE = 1.5;
-/** In characters. */
-const MIN_LETTER_LENGTH = 150;
+const SCORES = {
+  heading: 6,
+  paymentPart: 6,
+  plainLetter: 3,
+  warrantyOnReceipt: 3,
+  paymentDeadline: 2,
+  checkoutWord: 2,
+  dateLabel: 1.5,
+  duration: 1.5,
+  typicalWord: 0.5,
+  /** What a type without a rival needs to reach `MIN_CONFIDENCE`. */
+  uncertainty: 1.5,
+};
+const SENTENCE_END = / [a-zß-ÿ]{2,20} (?:\S{1,20} ){0,3}\S{3,25}\.(?:\s|$)/;
+const UNRELATED_TOPICS: (DurationTopic | null)[] = [null, 'length', 'other'];
 
 export function classifyDocument(content: ParsedText): Classification {
   const names = findDocumentNames(content);
   const heading = findHeading(content, names);
+  const naming = { heading, names };
+  // A receipt is paid. It is worth keeping for its warranty, and otherwise has no clear type.
+  const isReceipt = isTillReceipt(content, naming);
 
-  const scoreName = (concept: TermConcept): number =>
-    (heading?.name.concept === concept ? HEADING_SCORE : 0) +
-    dampenCount(names.filter((name) => name.concept === concept).length);
-  const scoreWording = (concept: TermConcept): number =>
-    dampenCount(getTerms(content, concept).length) / 2;
-  const scoreDuration = (topic: DurationTopic): number =>
-    content.durations.some((duration) => duration.topic === topic) ? 1.5 : 0;
+  const { type, confidence } = chooseType({
+    bill: isReceipt ? 0 : scoreBill(content, naming),
+    warranty: scoreWarranty(content, naming, isReceipt),
+    contract: scoreContract(content, naming),
+    other: scoreName(naming, 'otherName') + (isPlainLetter(content) ? SCORES.plainLetter : 0),
+  });
+  return { type, confidence, heading, isReminder: heading?.name.concept === 'reminderName' };
+}
 
-  const receiptScore = scoreName('receiptName') + scoreWording('checkout') * 4;
-  const billScore = scoreName('billName') + scoreName('reminderName') + scoreDuration('payment');
-  const totalsScore = countLabels(content, ['amountDue', 'grandTotal', 'total', 'tax']);
-  const warrantyScore = scoreName('warrantyName') + scoreDuration('warranty');
-  const isReceipt = receiptScore > billScore + countLabels(content, ['dueDate', 'paymentPart']) * 4;
+function isTillReceipt(content: ParsedText, naming: Naming): boolean {
+  const checkoutScore = dampenCount(getTerms(content, 'checkout').length) * SCORES.checkoutWord;
+  return scoreName(naming, 'receiptName') + checkoutScore > scorePaymentRequest(content, naming);
+}
 
-  const scores: Record<DocumentType, number> = {
-    // A receipt is paid. It is worth keeping for its warranty, and otherwise has no clear type.
-    bill: isReceipt
-      ? 0
-      : billScore +
-        totalsScore +
-        countLabels(content, ['invoiceDate', 'dueDate']) * 1.5 +
-        (content.amounts.length > 0 && findPrintedDueDates(content).length > 0 ? 2 : 0) +
-        countLabels(content, ['paymentPart']) * HEADING_SCORE,
-    warranty:
-      warrantyScore + (warrantyScore > 0 ? scoreWording('defect') + (isReceipt ? 3 : 0) : 0),
-    contract:
-      scoreName('contractName') +
-      sumBy(['contractWording', 'termination'] as const, scoreWording) +
-      sumBy(['minimumTerm', 'renewal', 'notice'] as const, scoreDuration),
-    other: scoreName('otherName') + (isPlainLetter(content) ? 3 : 0),
-  };
-  return { ...chooseType(scores), heading, isReminder: heading?.name.concept === 'reminderName' };
+function scoreBill(content: ParsedText, naming: Naming): number {
+  const totalCount = countLabels(content, ['amountDue', 'grandTotal', 'total', 'tax']);
+  return scorePaymentRequest(content, naming) + totalCount;
+}
+
+/** What a bill has and a receipt lacks. */
+function scorePaymentRequest(content: ParsedText, naming: Naming): number {
+  const hasDeadline = content.amounts.length > 0 && findPrintedDueDates(content).length > 0;
+  return (
+    scoreName(naming, 'billName') +
+    scoreName(naming, 'reminderName') +
+    scoreDurations(content, ['payment']) +
+    countLabels(content, ['invoiceDate', 'dueDate']) * SCORES.dateLabel +
+    countLabels(content, ['paymentPart']) * SCORES.paymentPart +
+    (hasDeadline ? SCORES.paymentDeadline : 0)
+  );
+}
+
+function scoreWarranty(content: ParsedText, naming: Naming, isReceipt: boolean): number {
+  const score = scoreName(naming, 'warrantyName') + scoreDurations(content, ['warranty']);
+  if (score === 0) return 0;
+  return score + scoreWording(content, ['defect']) + (isReceipt ? SCORES.warrantyOnReceipt : 0);
+}
+
+function scoreContract(content: ParsedText, naming: Naming): number {
+  return (
+    scoreName(naming, 'contractName') +
+    scoreWording(content, ['contractWording', 'termination']) +
+    scoreDurations(content, ['minimumTerm', 'renewal', 'notice'])
+  );
+}
+
+function scoreName({ heading, names }: Naming, concept: TermConcept): number {
+  const count = names.filter((name) => name.concept === concept).length;
+  return dampenCount(count) + (heading?.name.concept === concept ? SCORES.heading : 0);
+}
+
+function scoreWording(content: ParsedText, concepts: TermConcept[]): number {
+  return (
+    sumBy(concepts, (concept) => dampenCount(getTerms(content, concept).length)) *
+    SCORES.typicalWord
+  );
+}
+
+function scoreDurations({ durations }: ParsedText, topics: DurationTopic[]): number {
+  const statedTopics = topics.filter((topic) => durations.some((other) => other.topic === topic));
+  return statedTopics.length * SCORES.duration;
 }
 
 /** Each repetition of a word adds less evidence. */
@@ -75,14 +123,13 @@ function countLabels(content: ParsedText, concepts: TermConcept[]): number {
   ).length;
 }
 
-/** Text without a price list, and without a period that would need a reminder. */
+/** Running text without a price list, and without a period that would need a reminder. */
 function isPlainLetter(content: ParsedText): boolean {
-  const { text, amounts, durations } = content;
-  const hasPrices = amounts.some((amount) => !isInRunningText(content, amount));
-  const hasDeadline = durations.some(
-    ({ topic }) => topic !== null && topic !== 'length' && topic !== 'other',
+  return (
+    SENTENCE_END.test(content.text) &&
+    content.amounts.every((amount) => isInRunningText(content, amount)) &&
+    content.durations.every(({ topic }) => UNRELATED_TOPICS.includes(topic))
   );
-  return text.length >= MIN_LETTER_LENGTH && !hasPrices && !hasDeadline;
 }
 
 function chooseType(
@@ -90,6 +137,6 @@ function chooseType(
 ): Pick<Classification, 'type' | 'confidence'> {
   const type = maxBy(['bill', 'warranty', 'contract', 'other'] as const, (name) => scores[name]);
   const [bestScore = 0, rivalScore = 0] = Object.values(scores).sort((a, b) => b - a);
-  const confidence = bestScore ** 2 / (bestScore ** 2 + rivalScore ** 2 + UNCERTAINTY_SCORE ** 2);
+  const confidence = bestScore ** 2 / (bestScore ** 2 + rivalScore ** 2 + SCORES.uncertainty ** 2);
   return { type: confidence >= MIN_CONFIDENCE ? type : null, confidence };
 }

@@ -87,8 +87,9 @@ function selectMonths(content: ParsedText, topic: DurationTopic): Mention<number
 function isTimeLimit(content: ParsedText, duration: DurationMention): boolean {
   // "Frühestens nach 12 Monaten kündbar" is a minimum term all the same.
   if (isPrecededBy(content, duration, 'minimumTerm')) return false;
-  if (isPrecededBy(content, duration, 'within') || isPrecededBy(content, duration, 'after'))
+  if (isPrecededBy(content, duration, 'within') || isPrecededBy(content, duration, 'after')) {
     return true;
+  }
   if (duration.topic === 'renewal') return false;
   const isAfterEnd =
     isFollowedBy(content, duration, 'after') &&

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../domain/dates';
 import { findCellBelow } from '../layout/neighbors';
-import { selectWithin, sliceAfter } from '../spans';
-import { getCell, getLeftLabelCells, hasWords } from '../text/labelCells';
+import { selectWithin, sliceAfter, sliceBefore } from '../spans';
+import { getCell, getLeftLabelCells } from '../text/labelCells';
 import { getLeadingSpan } from '../text/sentences';
 import { isPrecededBy, selectTerms } from '../text/terms';
 import type { DateMention, ParsedText } from '../text/types';
@@ -23,11 +23,13 @@ const RANK = {
 /** "Bern, ", "Köln, den ", "St. Gallen, am ", "Lyon le ". */
 const PLACE =
   /(?:^|[,\t] ?)(?:\d{4,5} )?[A-ZÀ-Ü][^\d,:\t]{1,30}(?:,\s?(?:den|am|le|il|l[iì])?|\s(?:den|le|l[iì])),?\s?$/;
-const TOWN = /^[A-ZÀ-Ü][a-zß-ÿ-]{2,25} $/;
+/** "Basel ", "Befund vom ". */
+const TOWN_OR_TITLE = /^[A-ZÀ-Ü][a-zß-ÿ-]{2,25} (?:(?:vom|du|del) )?$/;
+const SEPARATOR = /^ [-/|·] $/;
 const TIME = /^[\s,/-]{1,3}(?:um |a |at |ore )?\d\d?[:h] ?\d\d/;
 
 /** In characters. */
-const MAX_HEADING_LENGTH = 60;
+const MAX_LINE_LENGTH = 60;
 
 export function extractDocumentDate(
   content: ParsedText,
@@ -77,23 +79,24 @@ function rankUnlabelledDate(
   date: DateMention,
 ): number {
   if (isDateOfHeading(content, classification, date)) return RANK.inHeading;
+  if (isDateline(content, date)) return RANK.dateline;
+  if (isLineItemDate(content, date)) return RANK.none;
+  // A till prints the time with the date, and so does a letter that makes an appointment.
+  const hasTime = TIME.test(sliceAfter(content.foldedText, date, 14));
+  if (hasTime && classification.type !== 'other') return RANK.withTime;
 
   const leadingSpan = getLeadingSpan(content, date);
-  const [leftCell] = getLeftLabelCells(content, date);
-  const lineStart = leftCell?.end === date.start - 1 ? leftCell.start : leadingSpan.start;
-  if (PLACE.test(content.text.slice(Math.max(lineStart, date.start - 60), date.start))) {
-    return RANK.dateline;
-  }
-  if (isLineItemDate(content, date)) return RANK.none;
-  if (TIME.test(sliceAfter(content.foldedText, date, 14))) return RANK.withTime;
-
   const [preposition] = selectTerms(content, leadingSpan, ['weekday', 'on']);
-  const isFirstInLine = !hasWords(content, { ...leadingSpan, end: (preposition ?? date).start });
-  if (isFirstInLine) return RANK.standalone;
-  const isAfterTown = TOWN.test(content.text.slice(leadingSpan.start, date.start));
-  return isAfterTown && selectWithin(content.terms, leadingSpan).length === 0
-    ? RANK.standalone
-    : RANK.none;
+  const precedingText = content.text.slice(leadingSpan.start, (preposition ?? date).start);
+  if (!/[a-z]{3}/i.test(precedingText)) return RANK.standalone;
+  const isOnlyDate = content.dates.length === 1;
+  return isOnlyDate && TOWN_OR_TITLE.test(precedingText) ? RANK.standalone : RANK.none;
+}
+
+function isDateline(content: ParsedText, date: DateMention): boolean {
+  const [leftCell] = getLeftLabelCells(content, date);
+  const { start } = leftCell?.end === date.start - 1 ? leftCell : getLeadingSpan(content, date);
+  return PLACE.test(content.text.slice(Math.max(start, date.start - MAX_LINE_LENGTH), date.start));
 }
 
 /** "Rechnung Nr. 17 vom 5. Januar", but not the "Lieferschein vom" that a bill cites. */
@@ -103,17 +106,19 @@ function isDateOfHeading(
   date: DateMention,
 ): boolean {
   const leadingSpan = getLeadingSpan(content, date);
-  if (
-    !isPrecededBy(content, date, 'dated', 2) ||
-    date.start - leadingSpan.start > MAX_HEADING_LENGTH
-  )
-    return false;
+  const isLinked =
+    isPrecededBy(content, date, 'dated', 2) ||
+    SEPARATOR.test(sliceBefore(content.foldedText, date, 3));
+  if (!isLinked || date.start - leadingSpan.start > MAX_LINE_LENGTH) return false;
+  if (isLineItemDate(content, date) && getCell(content, date) !== heading?.cell) return false;
+
   const names = [leadingSpan, ...getLeftLabelCells(content, date)].flatMap((span) =>
     selectTerms(content, span, DOCUMENT_NAMES),
   );
-  const ownName = type === 'bill' && !isReminder ? 'billName' : heading?.name.concept;
   // In "Mahnung zur Rechnung vom …" the date is the bill's.
-  return (isReminder ? names.slice(-1) : names).some((name) => name.concept === ownName);
+  if (isReminder) return names.at(-1)?.concept === 'reminderName';
+  const ownName = type === 'bill' ? 'billName' : heading?.name.concept;
+  return names.some((name) => name.concept === ownName);
 }
 
 /** True in a column of dates beside amounts. */

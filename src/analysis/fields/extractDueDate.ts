@@ -72,10 +72,12 @@ export function selectNetDeadline(
 function isRequestedPaymentDate(content: ParsedText, date: DateMention): boolean {
   if (date.labels.some((label) => label !== 'otherDate')) return false;
   const sentence = getSentence(content, date);
-  if (selectTerms(content, sentence, ['paymentReceived', 'refund', 'termination']).length > 0)
+  if (selectTerms(content, sentence, ['paymentReceived', 'refund', 'termination']).length > 0) {
     return false;
-  if (!isInRunningText(content, date) && isInContextOf(content, date, ['instalment']))
+  }
+  if (!isInRunningText(content, date) && isInContextOf(content, date, ['instalment'])) {
     return !isPrecededBy(content, date, 'dated');
+  }
   if (isPrecededBy(content, date, 'until', 2)) return isAboutPayment(content, date);
   return isPrecededBy(content, date, 'on') && hasTerm(content, sentence, 'fallsDue');
 }

@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH } from '../../domain/document';
 import { getRightCell } from '../layout/neighbors';
-import { type Mention, selectWithin, type Span } from '../spans';
+import { createMention, type Mention, selectWithin, type Span } from '../spans';
 import { isFunctionWord } from '../text/detectLanguage';
 import { getCell } from '../text/labelCells';
 import { getLexicon, type TermConcept } from '../text/lexicon';
@@ -21,13 +21,16 @@ export function extractTitle(
   content: ParsedText,
   { type, heading }: Classification,
 ): Mention<string> | null {
-  const lines = findLabelledLines(content, 'subjectLabel');
-  // The heading of a warranty or a receipt does not name the product.
-  if (type === 'warranty') lines.push(...findLabelledLines(content, 'productLabel'));
-  else if (heading && lines.length === 0 && isSubjectLine(content, heading))
-    lines.push(heading.cell);
+  const subjects = findLabelledLines(content, 'subjectLabel');
+  // The heading of a warranty does not name the product.
+  const hasSubjectHeading = type !== 'warranty' && heading && isSubjectLine(content, heading);
+  const lines = subjects.length === 0 && hasSubjectHeading ? [heading.cell] : subjects;
+  const products = type === 'warranty' ? findLabelledLines(content, 'productLabel') : [];
 
-  const titles = lines.map((line) => trimLine(content, line));
+  const titles = [
+    ...lines.map((line) => trimLine(content, line)),
+    ...products.map((line) => createMention(content.text.slice(line.start, line.end), line)),
+  ];
   return titles.find((title) => isSpecific(content, title)) ?? null;
 }
 
@@ -41,8 +44,9 @@ function findLabelledLines(content: ParsedText, concept: TermConcept): Span[] {
   return getTerms(content, concept).flatMap((label) => {
     const cell = getCell(content, label);
     const colon = /^\.? ?: ?/.exec(content.text.slice(label.end, label.end + 4));
-    if (label.start !== cell.start || cell.pageIndex > 0 || cell.pageY > MAX_PAGE_Y || !colon)
+    if (label.start !== cell.start || cell.pageIndex > 0 || cell.pageY > MAX_PAGE_Y || !colon) {
       return [];
+    }
     const start = label.end + colon[0].length;
     return start < cell.end ? { start, end: cell.end } : (getRightCell(content.rows, cell) ?? []);
   });

@@ -79,8 +79,9 @@ function impliesWarranty(
     selectTerms(content, sentence, ['warranty', 'otherTopic']).some(
       ({ concept }) => concept === 'warranty',
     )
-  )
+  ) {
     return true;
+  }
   return (
     isWarrantyDocument && (topic !== null || isFollowedBy(content, duration, 'purchaseDate', 6))
   );

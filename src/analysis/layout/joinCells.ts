@@ -72,8 +72,9 @@ function isWrapped(line: string, nextLine: string): boolean {
   if (LOWER_CASE_START.test(nextLine) || NUMBER_IN_PARENTHESES.test(nextLine)) return true;
   if (LABEL_START.test(nextLine)) return false;
   if (line.length >= FULL_LINE_LENGTH) return isOpenEnded || !LIST_ITEM_START.test(nextLine);
-  if (line.length < nextLine.length * MIN_LENGTH_RATIO || LIST_ITEM_START.test(nextLine))
+  if (line.length < nextLine.length * MIN_LENGTH_RATIO || LIST_ITEM_START.test(nextLine)) {
     return false;
+  }
   const proseSigns = [
     isOpenEnded,
     TWO_LOWER_CASE_WORDS.test(line),

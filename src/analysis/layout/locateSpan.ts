@@ -32,8 +32,9 @@ function cropFragmentBoxes(cell: Cell, span: Span): Box[] {
     const { box } = location;
     const from = Math.max(span.start - fragmentStart, 0) / text.length;
     const to = Math.min(span.end - fragmentStart, text.length) / text.length;
-    if (from < to)
+    if (from < to) {
       boxes.push({ ...box, x: box.x + box.width * from, width: box.width * (to - from) });
+    }
     fragmentStart += text.length + 1;
   }
   return boxes;

@@ -16,7 +16,7 @@ const KNOWN_CURRENCIES: Partial<Record<TermConcept, Currency>> = { swissFranc: '
 
 /** Captures the decimals, which Swiss and German prices can replace with a dash. */
 const NUMBER =
-  /\d(?<![\d'].|\d[.,/:-].)(?:\d{0,2}(?:(?: ?['"] ?|[`., ])\d{3}){1,3}|\d{0,8})([.,](?:\d\d|-{1,2})|[.,] \d\d(?=[\t\n]))?(?!\d|[.,/:]\d| ?%)/g;
+  /\d(?<![\d'].|\d[.,/:-].)(?:\d{0,2}(?:(?: ?['"] ?|[`., ])\d{3}){1,3}|\d{0,8})([.,](?:\d\d|-{1,2})|[.,] \d\d(?=[\t\n]|$|\. | ?€))?(?!\d|[.,/:]\d| ?%)/g;
 
 /** Text recognition confuses commas and periods, so the number of digits decides what they mean. */
 const GROUP_SEPARATOR = /[ "]|[.,](?=\d{3})/g;

@@ -15,7 +15,7 @@ const DAY_MONTH_YEAR_PATTERNS = [
   /\b(\d\d?)(?:er|st|nd|rd|th|[°º])?(?:\. ?|(?: day)? of |[ /-])?([a-z]{3,9})(?: ?\/ ?[a-z]{3,4})?\.?,?[ /-]?(\d{4}|\d\d)(?!\d|[.,:]\d)/g,
 ];
 const MONTH_DAY_YEAR_PATTERN = /\b([a-z]{3,9})\.? ?(\d\d?)(?:st|nd|rd|th)?(?: ?[,.] ?| )(\d{4})\b/g;
-const YEAR_MONTH_DAY_PATTERN = /\b(\d{4})(?<![a-z]-\d{4})[-/.](\d\d)[-/.](\d\d)(?!\d|[-/.]\d)/g;
+const YEAR_MONTH_DAY_PATTERN = /\b(\d{4})(?<![a-z]-\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d|[-/.]\d)/g;
 /** Month first in the United States, and day first elsewhere. */
 const REGIONAL_PATTERN = /\b(\d\d?)(?: ?\/ ?|-)(\d\d?)(?: ?\/ ?|-)(\d{4}|\d\d)(?!\d|[/.]\d)/g;
 

@@ -42,7 +42,7 @@ export function getColumnOverlap(content: IndexedText, first: Span, second: Span
 }
 
 /** True when one of `concepts` occurs in the sentence of `span` or in the label to its left. */
-export function isInContextOf(content: ParsedText, span: Span, concepts: TermConcept[]): boolean {
+export function isInContextOf(content: IndexedText, span: Span, concepts: TermConcept[]): boolean {
   return [getSentence(content, span), ...getLeftLabelCells(content, span).slice(0, 1)].some(
     (range) => concepts.some((concept) => hasTerm(content, range, concept)),
   );

@@ -27,7 +27,8 @@ export function splitIntoSentences(text: string, foldedText: string, tokens: Tok
     sentences.push({ start, end: index });
     start = index + separator.length;
   }
-  return [...sentences, { start, end: text.length }];
+  if (start < text.length) sentences.push({ start, end: text.length });
+  return sentences;
 }
 
 export function getSentence({ sentences }: IndexedText, span: Span): Span {

@@ -130,6 +130,7 @@ interface Phrases {
   // Parties and addresses.
   creditorHeading: PhraseList;
   issuerLabel: PhraseList;
+  /** A party that is often the issuer, but can also be its client or dealer. */
   payeeLabel: PhraseList;
   recipientLabel: PhraseList;
   nameLabel: PhraseList;

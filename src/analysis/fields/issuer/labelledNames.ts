@@ -9,31 +9,25 @@ import type { ParsedText } from '../../text/types';
 import { readLeadingName } from './names';
 
 /** In line heights. */
-const MAX_LINE_GAP = 2;
+const MAX_LINE_GAP = 2.5;
 const MAX_SIGNATURE_GAP = 5;
 const MAX_SECTION_LINE_COUNT = 4;
 /** What can follow a party's label in its cell: "Seller:", "Verkäufer / Lieferant". */
 const LABEL_TAIL = /^(?:\s?[/(][^:]{1,30})?\s?(?::|$)/;
 const ACCOUNT_NUMBER = /(?:\d ?){8}/;
-
-function getLinesBelow({ rows }: ParsedText, cell: Cell, maxCount: number): Cell[] {
-  return followCells(cell, maxCount, (line) => findCellBelow(rows, line, MAX_LINE_GAP));
-}
+/** In characters. */
+const MAX_LABEL_LENGTH = 60;
+/** In page widths. Further right starts another party's column. */
+const MAX_VALUE_DISTANCE = 0.3;
+const PARTY_LABELS: TermConcept[] = ['issuerLabel', 'recipientLabel', 'payeeLabel', 'nameLabel'];
 
 /** The names after, beside or under the labels of `concept`, such as "Seller" or "Bill to". */
 export function findLabelledNames(content: ParsedText, concept: TermConcept): Mention<string>[] {
-  return getTerms(content, concept).flatMap((label) => {
-    const cell = getCell(content, label);
-    const tail = LABEL_TAIL.exec(content.text.slice(label.end, Math.min(cell.end, label.end + 40)));
-    if (!tail) return [];
-    const isWholeLine =
-      label.start === cell.start && getSentence(content, label).start === cell.start;
-    const isLongLabel = label.end - label.start > 4;
-    if (!isWholeLine && !(isLongLabel && tail[0].endsWith(':'))) return [];
-    return (
-      readValue(content, cell, label.end + tail[0].length, isLongLabel || tail[0].endsWith(':')) ??
-      []
-    );
+  return getTerms(content, concept).flatMap((term) => {
+    const cell = getCell(content, term);
+    if (term.start !== cell.start || getSentence(content, term).start !== cell.start) return [];
+    const label = readLabel(content, cell, [concept]);
+    return (label && readPartyName(content, cell, label)) ?? [];
   });
 }
 
@@ -54,50 +48,45 @@ export function findSignatureNames(content: ParsedText): Mention<string>[] {
   });
 }
 
-/** True for a line that only names a party's role. */
-export function isPartyLabel(content: ParsedText, line: Span): boolean {
-  const [label] = selectTerms(content, line, [
-    'issuerLabel',
-    'recipientLabel',
-    'payeeLabel',
-    'nameLabel',
-    'total',
-  ]);
-  return label?.start === line.start && LABEL_TAIL.test(content.text.slice(label.end, line.end));
+/** True for a line that starts with the label of a party or a total. */
+export function startsWithLabel(content: ParsedText, line: Span): boolean {
+  return readLabel(content, line, [...PARTY_LABELS, 'total']) !== null;
 }
 
-function readValue(
-  content: ParsedText,
-  labelCell: Cell,
-  labelEnd: number,
-  canStandBeside: boolean,
-): Mention<string> | null {
-  if (labelEnd < labelCell.end) return readName(content, { start: labelEnd, end: labelCell.end });
+/** The label at the start of `line`, with its colon. */
+function readLabel(content: ParsedText, line: Span, concepts: TermConcept[]): Span | null {
+  const range = { start: line.start, end: Math.min(line.end, line.start + MAX_LABEL_LENGTH) };
+  const [term] = selectTerms(content, range, concepts);
+  if (term?.start !== line.start) return null;
+  const tail = LABEL_TAIL.exec(content.text.slice(term.end, range.end));
+  return tail && { start: term.start, end: term.end + tail[0].length };
+}
 
-  const linesBelow = getLinesBelow(content, labelCell, MAX_SECTION_LINE_COUNT);
-  const nameLine = linesBelow.find(
-    (line) =>
-      hasTerm(content, { ...line, end: line.start + 1 }, 'nameLabel') &&
-      isPartyLabel(content, line),
-  );
-  if (nameLine) {
-    const valueStart = nameLine.start + nameLine.text.indexOf(':') + 1;
-    const isInline = valueStart > nameLine.start && valueStart < nameLine.end;
-    return readName(
-      content,
-      isInline ? { start: valueStart, end: nameLine.end } : getRightCell(content.rows, nameLine),
-    );
+function readPartyName(content: ParsedText, cell: Cell, label: Span): Mention<string> | null {
+  if (label.end < cell.end) return readNameBeside(content, cell, label);
+
+  // E-invoices print a section of fields for each party, with one for its name.
+  const linesBelow = getLinesBelow(content, cell, MAX_SECTION_LINE_COUNT);
+  for (const line of linesBelow) {
+    const nameLabel = readLabel(content, line, ['nameLabel']);
+    if (nameLabel) return readNameBeside(content, line, nameLabel);
   }
 
-  const rightCell = getRightCell(content.rows, labelCell);
-  const isNear = canStandBeside && rightCell && rightCell.left - labelCell.left < 0.3;
-  return (
-    readName(content, isNear ? rightCell : undefined) ??
-    readName(content, linesBelow[0]) ??
-    (/\d{5}/.test(linesBelow[0]?.text ?? '') ? readName(content, linesBelow[1]) : null)
-  );
+  const rightCell = getRightCell(content.rows, cell);
+  const isNear = rightCell !== undefined && rightCell.left - cell.left < MAX_VALUE_DISTANCE;
+  const firstLine = linesBelow.find((line) => !ACCOUNT_NUMBER.test(line.text));
+  return (isNear ? readName(content, rightCell) : null) ?? readName(content, firstLine);
+}
+
+function readNameBeside(content: ParsedText, cell: Cell, label: Span): Mention<string> | null {
+  const rest = { start: label.end, end: cell.end };
+  return readName(content, rest.start < rest.end ? rest : getRightCell(content.rows, cell));
 }
 
 function readName(content: ParsedText, line: Span | undefined): Mention<string> | null {
-  return line && !isPartyLabel(content, line) ? readLeadingName(content, line) : null;
+  return line && !startsWithLabel(content, line) ? readLeadingName(content, line) : null;
+}
+
+function getLinesBelow({ rows }: ParsedText, cell: Cell, maxCount: number): Cell[] {
+  return followCells(cell, maxCount, (line) => findCellBelow(rows, line, MAX_LINE_GAP));
 }

@@ -7,7 +7,7 @@ import { getSentence } from '../../text/sentences';
 import { hasTerm } from '../../text/terms';
 import type { ParsedText } from '../../text/types';
 import type { Candidate, Evidence } from './evidence';
-import { isPartyLabel } from './labelledNames';
+import { startsWithLabel } from './labelledNames';
 import { getNameKey, hasLegalForm, readLeadingName } from './names';
 
 /** Continental, American and British. */
@@ -49,7 +49,7 @@ function canStartWithName(content: ParsedText, cell: Cell): boolean {
 
 function readLineName(content: ParsedText, cell: Cell): Mention<string> | null {
   const name = readLeadingName(content, cell);
-  if (!name || isPartyLabel(content, name)) return null;
+  if (!name || startsWithLabel(content, name)) return null;
   if (hasLegalForm(name.value)) return LOWER_CASE_WORDS.test(name.value) ? null : name;
 
   const isFieldValue = getLeftCell(content.rows, cell)?.text.endsWith(':') && cell.left < 0.5;
@@ -81,7 +81,7 @@ function collectEvidence(content: ParsedText, name: Mention<string>, isFirst: bo
   const cell = getCell(content, name);
   const addressEvidence = classifyAddress(content, name, isFirst);
   const evidence = addressEvidence ? [addressEvidence] : [];
-  const isTableRow = (content.rows[cell.rowIndex]?.length ?? 0) > 3;
+  const isTableRow = cell.rowIndex > 0 && (content.rows[cell.rowIndex]?.length ?? 0) > 3;
   if (cell.pageIndex === 0 && cell.pageY <= MAX_LETTERHEAD_Y && !isTableRow) {
     if (isFirst) evidence.push('firstName');
     if (cell.rowIndex < TOP_ROW_COUNT) evidence.push('topRow');

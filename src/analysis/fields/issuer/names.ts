@@ -97,20 +97,22 @@ export function findCompanyNames(content: ParsedText): Mention<string>[] {
 
 function isPlausibleName(content: ParsedText, name: Mention<string>): boolean {
   const { value } = name;
-  if (value.length > MAX_NAME_LENGTH || !NAME_CHARACTERS.test(value) || NUMBER.test(value))
+  if (value.length > MAX_NAME_LENGTH || !NAME_CHARACTERS.test(value) || NUMBER.test(value)) {
     return false;
+  }
 
   const concepts = selectWithin(content.terms, name).map(({ concept }) => concept);
   if (concepts.some((concept) => DOCUMENT_NAMES.includes(concept))) return false;
   if (!hasLegalForm(value)) {
     if (concepts.some((concept) => NON_NAME_CONCEPTS.includes(concept))) return false;
-    if (!CAPITALIZED_OR_DOMAIN.test(value) || HOUSE_NUMBER_OR_SENTENCE_END.test(value))
+    if (!CAPITALIZED_OR_DOMAIN.test(value) || HOUSE_NUMBER_OR_SENTENCE_END.test(value)) {
       return false;
+    }
     if (concepts.includes('street') && isStreet(content, name)) return false;
   }
-  return (
-    value.split(' ').length <= MAX_NAME_WORD_COUNT && getNameKey(value).length >= MIN_KEY_LENGTH
-  );
+  const key = getNameKey(value);
+  if (key.length < MIN_KEY_LENGTH || isFunctionWord(key)) return false;
+  return value.split(' ').length <= MAX_NAME_WORD_COUNT;
 }
 
 /** "Rue du Lac" and "Mill Lane", but not "Mill Lane Bakery". */

@@ -1,0 +1,28 @@
+import { suggestValues } from '../__fixtures__/pages';
+
+test.each([
+  ['after its label', 'Lieferdatum: 20.02.2027\nRechnungsdatum: 01.03.2027'],
+  ['beside its label', 'Data ordine       20/02/2027\nData fattura      01/03/2027'],
+  ['under its label', 'Due date       Date\n31.03.2027     01.03.2027'],
+  ['in the heading', 'Facture n° 88 du 1er mars 2027\nCommande du 20.02.2027'],
+  ['after a town', 'Ihre Anfrage vom 20.02.2027\nSt. Gallen, 1. März 2027'],
+  ['with the time of a till', 'Kasse 4 Bon 1182 01.03.27 14:05'],
+])('finds the date %s', (_, text) => {
+  expect(suggestValues(text).docDate).toBe('2027-03-01');
+});
+
+test('dates a dunning letter by its own date', () => {
+  const { docDate } = suggestValues(`
+    Mahnung                01.03.2027
+    Rechnungsdatum: 04.01.2027`);
+  expect(docDate).toBe('2027-03-01');
+});
+
+test.each([
+  ['a period', 'Periode 01.01.2027 - 31.01.2027'],
+  ['a date with another label', 'Date de plantation : 01.03.2027'],
+  ['a line item', '01.03.2027    Konsultation    80.00'],
+  ['a future date without a label', '30.06.2027'],
+])('ignores %s', (_, text) => {
+  expect(suggestValues(text).docDate).toBeUndefined();
+});
