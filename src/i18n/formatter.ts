@@ -14,6 +14,9 @@ const DAY_STYLES = {
   longWithWeekday: { weekday: 'long', day: 'numeric', month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Systems differ in whether they write "Wed, 6 Jan" or "Wed 6 Jan". */
+const COMMA_AFTER_ENGLISH_WEEKDAY = /^([A-Z][a-z]{2}|\w+day),(?= \d)/;
+
 type DayStyle = keyof typeof DAY_STYLES;
 type MonthStyle = 'narrow' | 'short' | 'long';
 
@@ -43,7 +46,8 @@ export function createFormatter(languageTag: string): Formatter {
     const getFormat = memoize(
       (key: Key) => new Intl.DateTimeFormat(languageTag, { ...getOptions(key), timeZone: 'UTC' }),
     );
-    return (isoText, key) => getFormat(key).format(new Date(isoText));
+    return (isoText, key) =>
+      getFormat(key).format(new Date(isoText)).replace(COMMA_AFTER_ENGLISH_WEEKDAY, '$1');
   }
 
   const formatDate = defineDateFormat((style: DayStyle) => ({
@@ -70,9 +74,11 @@ export function createFormatter(languageTag: string): Formatter {
   }
 
   function formatMoney(amount: MinorUnits, currency: Currency): string {
-    return currency === 'other'
-      ? formatAmount(amount)
-      : getMoneyFormat(currency).format(amount / 100);
+    if (currency === 'other') return formatAmount(amount);
+    // Systems differ in the apostrophe that groups Swiss digits.
+    return getMoneyFormat(currency)
+      .format(amount / 100)
+      .replaceAll("'", '’');
   }
 
   function formatTotals(totals: CurrencyTotals): string {

@@ -55,7 +55,7 @@ export function SwipeableRow({
 
   function renderActions(): ReactNode {
     return (
-      <View aria-hidden={!isOpen} style={styles.actions}>
+      <View aria-hidden={!isOpen} style={[styles.actions, !isOpen && styles.hidden]}>
         {actions.map(({ name, label, icon, tone }) => (
           <Touchable
             key={name}
@@ -103,6 +103,8 @@ export function SwipeableRow({
 const useStyles = createStyles(({ colors }) => ({
   row: { backgroundColor: colors.surface },
   actions: { flexDirection: 'row' },
+  // Otherwise their colour shows at the anti-aliased corners of the card.
+  hidden: { opacity: 0 },
   action: {
     minWidth: 88,
     alignItems: 'center',
