@@ -28,8 +28,7 @@ export function createFakeNotificationScheduler(clock: Clock): FakeNotificationS
   let pendingRequests: NotificationRequest[] = [];
   let registeredLabels: NotificationLabels | null = null;
 
-  return {
-    ...permission,
+  const scheduler: Omit<FakeNotificationScheduler, keyof FakePermission> = {
     async registerLabels(labels) {
       registeredLabels = labels;
     },
@@ -61,4 +60,6 @@ export function createFakeNotificationScheduler(clock: Clock): FakeNotificationS
     },
     respond: responses.emitEvent,
   };
+  // Not a spread: Babel compiles that to a copy, which evaluates the getters only once.
+  return Object.assign(scheduler, permission);
 }
