@@ -55,7 +55,7 @@ function measureTile({ width, pixels }: GrayscaleImage, left: number, top: numbe
 }
 
 /**
- * The mean amount by which the pixels of `tile` are darker or lighter than both sides of them:
+ * The RMS amount by which the pixels of `tile` are darker or lighter than both sides of them:
  * near 0 for the edge or corner of an object. `stride` is 1 along rows, or the width along columns.
  */
 export function measureStrokeContrast(
@@ -71,8 +71,8 @@ export function measureStrokeContrast(
       const center = pixels[index] ?? 0;
       const before = (pixels[index - offset] ?? center) - center;
       const after = (pixels[index + offset] ?? center) - center;
-      if (before * after > 0) sum += Math.min(Math.abs(before), Math.abs(after));
+      if (before * after > 0) sum += Math.min(before * before, after * after);
     }
   }
-  return sum / TILE_SIZE ** 2;
+  return Math.sqrt(sum) / TILE_SIZE;
 }
