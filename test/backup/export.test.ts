@@ -7,13 +7,24 @@ import { deleteDocument } from '../../src/actions/documents/deleteDocument';
 import { updateSettings } from '../../src/actions/updateSettings';
 import { createBillInput, createContractInput, createTestContext, saveInput } from '../factories';
 import { exportBytes, readJson, restoreOnNewPhone } from './archives';
-import { createHousehold } from './household';
+import { createCheckpoint } from './checkpoint';
+import { createHousehold, type TestContext } from './household';
 import { listStoredFiles, listTemporaryFiles, readState } from './state';
+
+let context: TestContext;
+let restoreCheckpoint: () => Promise<void>;
+beforeAll(async () => {
+  context = await createHousehold();
+  restoreCheckpoint = createCheckpoint(context.services);
+});
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await restoreCheckpoint();
+});
 
 describe('the exported archive', () => {
   let bytes: Uint8Array;
   beforeAll(async () => {
-    const context = await createHousehold();
     await updateSettings(context, { backupDirectoryUri: 'content://backups', appLockOn: true });
     bytes = await exportBytes(context);
   });
@@ -65,7 +76,6 @@ describe('the exported archive', () => {
 
 describe('exportArchive', () => {
   test('describes the archive', async () => {
-    const context = await createHousehold();
     const archive = await exportArchive(context);
     expect(archive).toMatchObject({
       fileName: 'due-dates-2027-01-09.zip',
@@ -77,12 +87,11 @@ describe('exportArchive', () => {
 
   test('reports progress while it copies, and none while it zips', async () => {
     const onProgress = jest.fn();
-    await exportArchive(await createHousehold(), { onProgress });
+    await exportArchive(context, { onProgress });
     expect(onProgress.mock.calls.flat()).toEqual([0.27, 0.53, 0.8, null]);
   });
 
   test('leaves no temporary file after discardExport', async () => {
-    const context = await createHousehold();
     await discardExport(context, await exportArchive(context));
     expect(listTemporaryFiles(context)).toEqual([]);
   });
@@ -91,7 +100,6 @@ describe('exportArchive', () => {
     ['copies', 0.27],
     ['zips', null],
   ])('rejects and cleans up when it is aborted while it %s', async (_step, abortFraction) => {
-    const context = await createHousehold();
     const controller = new AbortController();
     const result = exportArchive(context, {
       signal: controller.signal,
@@ -102,13 +110,11 @@ describe('exportArchive', () => {
   });
 
   test('reports a missing file', async () => {
-    const context = await createHousehold();
     await context.services.fileSystem.deletePath(listStoredFiles(context)[0]!);
     expect(await exportArchive(context)).toMatchObject({ documentCount: 9, missingFileCount: 1 });
   });
 
   test('keeps the other attachments when a file is missing', async () => {
-    const context = await createHousehold();
     const pdfUri = listStoredFiles(context).find((uri) => uri.endsWith('.pdf'))!;
     await context.services.fileSystem.deletePath(pdfUri);
     const { attachments } = await readState(await restoreOnNewPhone(await exportBytes(context)));
@@ -116,14 +122,12 @@ describe('exportArchive', () => {
   });
 
   test('exports a file whose size differs from its record', async () => {
-    const context = await createHousehold();
     context.services.fileSystem.writeBytes(listStoredFiles(context)[0]!, new Uint8Array(3));
     const { attachments } = await readState(await restoreOnNewPhone(await exportBytes(context)));
     expect(attachments).toContainEqual(expect.objectContaining({ bytes: 3 }));
   });
 
   test('misses no file when a document is deleted meanwhile', async () => {
-    const context = await createHousehold();
     let deletion: Promise<void> | undefined;
     const archive = await exportArchive(context, {
       onProgress: () => (deletion ??= deleteDocument(context, 'electricity')),
@@ -133,29 +137,28 @@ describe('exportArchive', () => {
   });
 
   test('reads no attachment into JavaScript memory', async () => {
-    const context = await createHousehold();
     const readText = jest.spyOn(context.services.fileSystem, 'readText');
     await exportArchive(context);
     expect(readText).not.toHaveBeenCalledWith(expect.stringMatching(/\.(jpg|pdf|zip)$/));
   });
 
   test('rejects with too little free space', async () => {
-    const context = await createHousehold();
-    context.services.fileSystem.setFreeBytes(100);
+    jest.spyOn(context.services.fileSystem, 'getFreeBytes').mockResolvedValue(100);
     await expect(exportArchive(context)).rejects.toMatchObject({ code: 'insufficientSpace' });
   });
 
   test('rejects when the zip library silently writes half an archive', async () => {
-    const context = await createHousehold();
     const { fileSystem, zipArchiver } = context.services;
     const bytes = await exportBytes(context);
-    zipArchiver.createArchive = async (_directoryUri, uri) =>
-      fileSystem.writeBytes(uri, bytes.slice(0, bytes.length / 2));
+    jest
+      .spyOn(zipArchiver, 'createArchive')
+      .mockImplementation(async (_directoryUri, uri) =>
+        fileSystem.writeBytes(uri, bytes.slice(0, bytes.length / 2)),
+      );
     await expect(exportArchive(context)).rejects.toMatchObject({ code: 'truncated' });
   });
 
   test('rejects when import would refuse a record', async () => {
-    const context = await createHousehold();
     context.services.database.runSql("UPDATE bill_details SET currency = 'XXX'");
     await expect(exportArchive(context)).rejects.toMatchObject({ code: 'invalidRecord' });
   });
@@ -170,15 +173,15 @@ describe('exportArchive', () => {
       createContractInput({ startDate: '1990-01-01', renewalMonths: 0, noticeValue: 24 }),
     ],
   ])('preserves %s', async (_description, input) => {
-    const context = await createTestContext();
-    await saveInput(context, input);
-    const restored = await restoreOnNewPhone(await exportBytes(context));
-    expect((await readState(restored)).documents).toEqual((await readState(context)).documents);
+    const source = await createTestContext();
+    await saveInput(source, input);
+    const restored = await restoreOnNewPhone(await exportBytes(source));
+    expect((await readState(restored)).documents).toEqual((await readState(source)).documents);
   });
 
   test('exports a bill that was paid while the clock showed 1970', async () => {
-    const context = await createTestContext({ now: '1970-01-01T00:00' });
-    await saveInput(context, createBillInput({ isPaid: true }));
-    expect(await exportArchive(context)).toMatchObject({ documentCount: 1 });
+    const source = await createTestContext({ now: '1970-01-01T00:00' });
+    await saveInput(source, createBillInput({ isPaid: true }));
+    expect(await exportArchive(source)).toMatchObject({ documentCount: 1 });
   });
 });

@@ -150,3 +150,11 @@ test('a period that became a warranty is not generated again', async () => {
   await mergeInto(local, remote);
   expect(await loadDocument(local, 'rent_1')).toMatchObject({ type: 'warranty' });
 });
+
+test('a period that started a series of its own is not generated again', async () => {
+  await saveInput(local, createWarrantyInput(), { id: 'rent_1' });
+  await saveRent(local, 'rent_1', { title: 'Parking' });
+  await saveRent(remote, 'rent', { intervalMonths: 3 });
+  await mergeInto(local, remote);
+  expect(await loadDocument(local, 'rent_1')).toMatchObject({ title: 'Parking' });
+});

@@ -183,6 +183,21 @@ describe('files', () => {
       'alteredFile',
     ));
 
+  test.each([
+    ['data.json', 'truncated'],
+    ['an attachment', 'alteredFile'],
+  ] as const)('a CRC error of the zip library in %s', (damagedEntry, code) => {
+    const { zipArchiver } = context.services;
+    const { extractArchive } = zipArchiver;
+    jest
+      .spyOn(zipArchiver, 'extractArchive')
+      .mockImplementation(async (uri, directoryUri, paths) => {
+        await extractArchive(uri, directoryUri, paths);
+        if (!paths || paths.includes(damagedEntry)) throw new Error('CRC mismatch');
+      });
+    return expectRefusal(bytes, code);
+  });
+
   test('a wrong checksum on the second record of a shared file', () =>
     expectRefusal(setField('attachments.3.sha256', '0'.repeat(64)), 'alteredFile'));
 });

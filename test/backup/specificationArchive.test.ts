@@ -30,7 +30,7 @@ test('a document of type other needs no details', async () => {
   expect(await importDocument({})).toMatchObject({ issuer: null, details: { expiryDate: null } });
 });
 
-test.each(['2027-01-03T11:00:00+01:00', '2027-01-03T10:00:00.000123Z'])(
+test.each(['2027-01-03T11:00:00+01:00', '2027-01-03 05:00:00-0500', '2027-01-03T10:00:00.000123Z'])(
   'the timestamp %s becomes UTC with milliseconds',
   async (updatedAt) => {
     expect(await importDocument({ updatedAt })).toMatchObject({

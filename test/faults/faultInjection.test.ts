@@ -10,10 +10,10 @@ import { startApp } from '../../src/actions/startApp';
 import { updateSettings } from '../../src/actions/updateSettings';
 import { listAllLocalUris } from '../../src/database/archive/importRecords';
 import { exportBytes, inspectBytes, readJson } from '../backup/archives';
+import { createCheckpoint } from '../backup/checkpoint';
 import { stagePhoto, type TestContext } from '../backup/household';
 import { listStoredFiles, listTemporaryFiles, readState } from '../backup/state';
 import { createBillInput, createTestContext, createWarrantyInput, saveInput } from '../factories';
-import { createCheckpoint } from './checkpoint';
 import { createFaultInjector, type Fault } from './faultInjection';
 
 type Action = (context: ActionContext) => Promise<unknown>;

@@ -1,9 +1,9 @@
 import { getToday, type ActionContext } from '../ActionContext';
-import { createTemporaryDirectory } from '../files/staging';
+import { createTemporaryDirectory, deleteTemporaryFiles } from '../files/staging';
 import { scaleProgress, throwIfAborted, type ArchiveOptions } from './progress';
 import { readArchive } from './readArchive';
 import { stageExport, type ExportCounts } from './stageExport';
-import { deleteTemporaryDirectory, runInTemporaryDirectory } from './temporaryDirectory';
+import { runInTemporaryDirectory } from './temporaryDirectory';
 
 export interface ExportedArchive extends ExportCounts {
   /** In a temporary directory of its own, until `discardExport` or the next launch. */
@@ -41,12 +41,12 @@ export async function exportArchive(
     const { bytes } = await readArchive(context, uri, options);
     return { uri, fileName, bytes, ...counts };
   } catch (error) {
-    await deleteTemporaryDirectory(context, directoryUri);
+    await deleteTemporaryFiles(context, [directoryUri]);
     throw error;
   }
 }
 
 /** Never rejects. Not for a shared file: on Android its recipient reads it after the sheet closes. */
 export function discardExport(context: ActionContext, { uri }: ExportedArchive): Promise<void> {
-  return deleteTemporaryDirectory(context, uri.slice(0, uri.lastIndexOf('/')));
+  return deleteTemporaryFiles(context, [uri.slice(0, uri.lastIndexOf('/'))]);
 }

@@ -1,12 +1,5 @@
-import { noop } from 'es-toolkit/function/noop';
-
 import type { ActionContext } from '../ActionContext';
-import { createTemporaryDirectory } from '../files/staging';
-
-/** Never rejects: the next launch deletes the whole staging directory. */
-export function deleteTemporaryDirectory(context: ActionContext, uri: string): Promise<void> {
-  return context.services.fileSystem.deletePath(uri).catch(noop);
-}
+import { createTemporaryDirectory, deleteTemporaryFiles } from '../files/staging';
 
 export async function runInTemporaryDirectory<Result>(
   context: ActionContext,
@@ -16,6 +9,6 @@ export async function runInTemporaryDirectory<Result>(
   try {
     return await operation(directoryUri);
   } finally {
-    await deleteTemporaryDirectory(context, directoryUri);
+    await deleteTemporaryFiles(context, [directoryUri]);
   }
 }

@@ -4,6 +4,9 @@ import type { BillSeries } from '../billSeries';
 import type { ArchiveContents } from './archiveContents';
 import { isNewerVersion, toDocumentVersion, type DocumentVersion } from './documentVersion';
 
+/** Captures the two parameters of `getPeriodId`. */
+const PERIOD_ID = /^(.+)_([1-9]\d{0,3})$/;
+
 type VersionIndex = ReadonlyMap<string, DocumentVersion>;
 
 export interface SeriesMerge {
@@ -76,10 +79,11 @@ export function excludeDetachedPeriods(
   versions: readonly DocumentVersion[],
 ): Map<string, BillSeries> {
   const seriesById = new Map(seriesList.map((series) => [series.id, series]));
-  for (const { id } of versions.filter(({ seriesId }) => seriesId === null)) {
-    const [, seriesId = '', periodIndex] = /^(.+)_([1-9]\d{0,3})$/.exec(id) ?? [];
-    const series = seriesById.get(seriesId);
-    if (series) seriesById.set(seriesId, excludePeriods(series, [Number(periodIndex)]));
+  for (const { id, seriesId } of versions) {
+    const [, originalSeriesId = '', periodIndex] = PERIOD_ID.exec(id) ?? [];
+    const series = seriesById.get(originalSeriesId);
+    if (!series || series.id === seriesId) continue;
+    seriesById.set(series.id, excludePeriods(series, [Number(periodIndex)]));
   }
   return seriesById;
 }

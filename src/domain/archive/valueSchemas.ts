@@ -19,8 +19,11 @@ export const flagSchema = z.boolean().default(false);
 export const derivedDateSchema = z.iso.date().refine((date) => date >= '1900' && date < '9000');
 
 /** Any precision and UTC offset becomes a `Timestamp`. Without an offset, the time is local. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true, local: true })
+export const timestampSchema = z
+  .string()
+  // SQL writes a space for the `T`, and strftime writes the offset without a colon.
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true, local: true }))
   .refine((text) => text >= '1900' && text < '9000')
   .transform((text) => new Date(text).toISOString());
 

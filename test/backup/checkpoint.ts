@@ -20,6 +20,7 @@ export function createCheckpoint({ database, fileSystem, backupDirectory }: Test
         database.runSql(`INSERT INTO ${name} VALUES (${row.map(() => '?').join()})`, row);
       }
     }
+    database.runSql('PRAGMA foreign_keys = ON');
 
     for (const uri of fileSystem.listAllFiles()) await fileSystem.deletePath(uri);
     for (const { uri, bytes } of files) fileSystem.writeBytes(uri, bytes);
