@@ -21,6 +21,7 @@ const HYPHENATED_END = /[a-zß-ÿ][-\u00ad]$/;
 /** Only running text fills a line of this many characters. */
 const FULL_LINE_LENGTH = 60;
 const COLUMN_LINE_LENGTH = 35;
+const MIN_PROSE_LENGTH = 15;
 /** A line that is much shorter than the next one had room for more words. */
 const MIN_LENGTH_RATIO = 0.65;
 
@@ -58,8 +59,8 @@ function findContinuation(rows: Cell[][], line: Cell): Cell | undefined {
   const next = findCellBelow(rows, line, MAX_LINE_GAP);
   if (!next || Math.abs(next.left - line.left) > getHeight(line) * MAX_INDENT) return undefined;
   if (getHeight(next) > getHeight(line) * MAX_HEIGHT_RATIO) return undefined;
-  if (isTableCell(rows, line) && isTableCell(rows, next)) return undefined;
-  return isWrapped(line.text, next.text) ? next : undefined;
+  if (!isWrapped(line.text, next.text)) return undefined;
+  return isTableCell(rows, line) && isTableCell(rows, next) ? undefined : next;
 }
 
 function isTableCell(rows: Cell[][], cell: Cell): boolean {
@@ -68,9 +69,10 @@ function isTableCell(rows: Cell[][], cell: Cell): boolean {
 }
 
 function isWrapped(line: string, nextLine: string): boolean {
-  const isOpenEnded = OPEN_END.test(line);
   if (LOWER_CASE_START.test(nextLine) || NUMBER_IN_PARENTHESES.test(nextLine)) return true;
-  if (LABEL_START.test(nextLine)) return false;
+  if (line.length < MIN_PROSE_LENGTH || LABEL_START.test(nextLine)) return false;
+
+  const isOpenEnded = OPEN_END.test(line);
   if (line.length >= FULL_LINE_LENGTH) return isOpenEnded || !LIST_ITEM_START.test(nextLine);
   if (line.length < nextLine.length * MIN_LENGTH_RATIO || LIST_ITEM_START.test(nextLine)) {
     return false;

@@ -32,18 +32,18 @@ export function findDates(
   today: IsoDate,
 ): Mention<IsoDate>[] {
   const repairedText = foldedText.replace(LETTER_O_AS_ZERO, '0');
-  const matchDates = (pattern: RegExp, order: string): Mention<IsoDate>[] =>
-    Array.from(repairedText.matchAll(pattern)).flatMap((match) => {
-      const getPart = (part: string): string => match[order.indexOf(part) + 1] ?? '';
-      const date = parseDateParts(getPart('y'), getPart('m'), getPart('d'), today);
-      return date ? createMention(date, getMatchSpan(match)) : [];
-    });
-
   const candidates = [
-    ...DAY_MONTH_YEAR_PATTERNS.flatMap((pattern) => matchDates(pattern, 'dmy')),
-    ...matchDates(MONTH_DAY_YEAR_PATTERN, 'mdy'),
-    ...matchDates(YEAR_MONTH_DAY_PATTERN, 'ymd'),
-    ...matchDates(REGIONAL_PATTERN, isMonthFirst(text, country) ? 'mdy' : 'dmy'),
+    ...DAY_MONTH_YEAR_PATTERNS.flatMap((pattern) =>
+      matchDates(repairedText, pattern, 'dmy', today),
+    ),
+    ...matchDates(repairedText, MONTH_DAY_YEAR_PATTERN, 'mdy', today),
+    ...matchDates(repairedText, YEAR_MONTH_DAY_PATTERN, 'ymd', today),
+    ...matchDates(
+      repairedText,
+      REGIONAL_PATTERN,
+      isMonthFirst(text, country) ? 'mdy' : 'dmy',
+      today,
+    ),
   ].sort((a, b) => a.start - b.start);
 
   const dates: Mention<IsoDate>[] = [];
@@ -51,6 +51,21 @@ export function findDates(
     const previousEnd = dates.at(-1)?.end ?? 0;
     const precedingText = foldedText.slice(Math.max(previousEnd, date.start - 2), date.start);
     if (date.start >= previousEnd && !NUMBER_HEAD.test(precedingText)) dates.push(date);
+  }
+  return dates;
+}
+
+function matchDates(
+  text: string,
+  pattern: RegExp,
+  order: 'dmy' | 'mdy' | 'ymd',
+  today: IsoDate,
+): Mention<IsoDate>[] {
+  const dates: Mention<IsoDate>[] = [];
+  for (const match of text.matchAll(pattern)) {
+    const getPart = (part: string): string => match[order.indexOf(part) + 1] ?? '';
+    const date = parseDateParts(getPart('y'), getPart('m'), getPart('d'), today);
+    if (date) dates.push(createMention(date, getMatchSpan(match)));
   }
   return dates;
 }

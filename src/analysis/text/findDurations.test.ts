@@ -20,6 +20,9 @@ test.each([
   expect(readDurations(text)).toEqual([{ count, unit }]);
 });
 
-test.each(['1.5 years', 'twenty-seven days', 'Net 45.00'])('finds no duration in "%s"', (text) => {
-  expect(readDurations(text)).toEqual([]);
-});
+test.each(['1.5 years', 'twenty-seven days', 'Net 45.00', '10 jours ouvrés'])(
+  'finds no duration in "%s"',
+  (text) => {
+    expect(readDurations(text)).toEqual([]);
+  },
+);

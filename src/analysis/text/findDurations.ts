@@ -30,7 +30,7 @@ export function findDurations(content: IndexedText): Mention<Duration>[] {
   const countedDurations = UNIT_LENGTHS.flatMap(([concept, length]) =>
     getTerms(content, concept).flatMap((unit) => {
       const number = findNumberOfUnit(content, numberWords, unit);
-      if (!number) return [];
+      if (!number || hasTerm(content, unit, 'workingDays')) return [];
       return {
         value: { count: number.value * length.count, unit: length.unit },
         start: Math.min(number.start, unit.start),

@@ -8,7 +8,7 @@ import { getLeadingSpan } from './sentences';
 import { countTokensBetween, isPrecededBy, selectTerms, type Term } from './terms';
 import type { DateMention, IndexedText } from './types';
 
-export const DATE_LABELS: TermConcept[] = [
+const DATE_LABELS: TermConcept[] = [
   'invoiceDate',
   'documentDate',
   'revisionDate',

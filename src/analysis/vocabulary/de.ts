@@ -156,6 +156,7 @@ export const de: Vocabulary = {
     years: `jahr, jahre, jahren, jahres, vertragsjahr*, versicherungsjahr*, kalenderjahr, jährig*`,
     unitAdjective: `weitere*, volle*, zusätzliche*, ganze*`,
     leadingUnit: ``,
+    workingDays: `werktag*, arbeitstag*`,
 
     minimumTerm: `mindestlaufzeit, mindestvertrags*, mindestdauer, mindestmiet*, mindestabo*,
       mindestbezugsdauer, mindestmitglied*, mindestbindung, minimaldauer, minimale laufzeit,

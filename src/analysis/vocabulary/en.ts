@@ -124,6 +124,7 @@ export const en: Vocabulary = {
     years: `year, years, yr, yrs`,
     unitAdjective: `calendar, full, clear, consecutive, additional, further, more, successive`,
     leadingUnit: ``,
+    workingDays: `working days, business days`,
 
     minimumTerm: `minimum term, minimum period, minimum duration, minimum contract,
       minimum membership, minimum subscription, initial term, initial period, initial contract,

@@ -129,6 +129,7 @@ export const fr: Vocabulary = {
     years: `ans, année, années`,
     unitAdjective: `nouvelle, nouvelles, nouveau, nouveaux, autre, autres, prochains`,
     leadingUnit: ``,
+    workingDays: `jours ouvrés, jours ouvrables`,
 
     minimumTerm: `durée minimale, durée minimum, durée initiale, durée ferme, durée fixe,
       durée déterminée, durée contractuelle, durée du contrat, durée du bail,

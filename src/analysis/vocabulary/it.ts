@@ -117,6 +117,7 @@ export const it: Vocabulary = {
     years: `anno, anni`,
     unitAdjective: `ulteriore, ulteriori, altro, altri`,
     leadingUnit: `giorni, gg, mesi, anni`,
+    workingDays: `giorni lavorativi, gg lavorativi`,
 
     minimumTerm: `durata minima, durata iniziale, durata contrattuale, durata del contratto,
       durata della locazione, durata dell'abbonamento, durata fissa, durata determinata,

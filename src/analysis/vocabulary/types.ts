@@ -101,6 +101,8 @@ interface Phrases {
   unitAdjective: PhraseList;
   /** A unit that can precede its number: "anni quattro". */
   leadingUnit: PhraseList;
+  /** These depend on local holidays, and so give no date. */
+  workingDays: PhraseList;
 
   // What a duration is about.
   minimumTerm: PhraseList;

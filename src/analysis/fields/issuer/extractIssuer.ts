@@ -14,8 +14,9 @@ import { findCompanyNames, getNameKey, hasLegalForm, readLeadingName } from './n
 
 const MIN_SCORE = 3;
 const MAX_DOMAIN_COUNT = 10;
+/** Captures the name after "@", "www." or "//", or else the one before a top-level domain. */
 const DOMAIN =
-  /(?:@|www[., ]|\/\/(?!www))([a-z\d-]{3,40}) ?[.,]|\s([a-z\d-]{3,40})\.(?:ch|li|de|at|fr|it|eu|com?|net|org)\b/g;
+  /(?:@|www[., ]|\/\/(?!www))([a-z\d-]{3,40}) ?[.,]|\.(?=(?:ch|li|de|at|fr|it|eu|com?|net|org)\b)(?<=\s([a-z\d-]{3,40})\.)/g;
 const COPYRIGHT = /(?:©|copyright)(?: ?©)? ?\d{4}(?:-\d{4})? /g;
 
 /** The name with the most evidence of being the sender's. */

@@ -4,7 +4,7 @@ import type { Mention, Span } from '../../spans';
 import { getCell } from '../../text/labelCells';
 import type { TermConcept } from '../../text/lexicon';
 import { getSentence } from '../../text/sentences';
-import { getTerms, hasTerm, selectTerms } from '../../text/terms';
+import { getTerms, selectTerms } from '../../text/terms';
 import type { ParsedText } from '../../text/types';
 import { readLeadingName } from './names';
 
