@@ -26,7 +26,7 @@ export const ALPENSTROM: Creditor = {
 };
 
 export const DENTAL_PRACTICE: Creditor = {
-  name: 'Zahnpraxis Uferblick AG',
+  name: 'Zahnpraxis Uferblick',
   brand: 'Uferblick',
   color: '#0f7f92',
   street: 'Uferweg',
@@ -59,7 +59,7 @@ export const TAX_OFFICE: Creditor = {
 };
 
 export const FIRNSCHUTZ: Creditor = {
-  name: 'Firnschutz Versicherungen AG',
+  name: 'Firnschutz AG',
   brand: 'Firnschutz',
   color: '#8a2b4d',
   street: 'Kornmarktgasse',
