@@ -3,6 +3,7 @@ const preset = require('jest-expo/jest-preset');
 const esmPackages = [
   '@shopify/flash-list',
   'fast-check',
+  'ics',
   'lucide-react-native',
   'nanoid',
   'pure-rand',
