@@ -37,7 +37,7 @@ function parseSeeds(): number[] {
   const { values } = parseArgs({
     options: {
       'first-seed': { type: 'string', default: '100000' },
-      count: { type: 'string', default: '200' },
+      count: { type: 'string', default: '150' },
     },
   });
   const firstSeed = z.coerce.number().int().nonnegative().parse(values['first-seed']);

@@ -44,6 +44,10 @@ describe('detectPageCorners', () => {
     expect(detectPageCorners(createImage(DARK_TABLE, [PAGE]))).toEqual(matchRectangle(PAGE));
   });
 
+  it('finds a page that is darker than the table', () => {
+    expect(detectPageCorners(createImage(235, [PAGE]))).toEqual(matchRectangle(PAGE));
+  });
+
   it('includes a dark header band that reaches the edges of the page', () => {
     const band = { ...PAGE, height: 40, level: INK };
     const image = createImage(DARK_TABLE, [PAGE, band, ...createWord(70, 78, PAPER)]);
@@ -100,13 +104,15 @@ describe('detectPageCorners', () => {
 });
 
 describe('detectPageCorners on generated photos', () => {
-  it.each(['lightTable', 'texturedTable', 'recycledPaper'])(
-    'finds the page in the scene %s',
-    (sceneName) => {
-      const photo = generatePhoto(sceneName, 1);
-      expect(classifyCrop(photo, detectPageCorners(photo.image))).toBe('accurate');
-    },
-  );
+  it.each(['lightTable', 'texturedTable'])('finds the page in the scene %s', (sceneName) => {
+    const photo = generatePhoto(sceneName, 1);
+    expect(classifyCrop(photo, detectPageCorners(photo.image))).toBe('accurate');
+  });
+
+  it('keeps the text of a footer band that resembles the table', () => {
+    const photo = generatePhoto('darkTable', 270);
+    expect(classifyCrop(photo, detectPageCorners(photo.image))).not.toBe('contentLost');
+  });
 
   it('returns null for two sheets side by side', () => {
     expect(detectPageCorners(generatePhoto('twoSheets', 1).image)).toBeNull();

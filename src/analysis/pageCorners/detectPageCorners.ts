@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Corners, GrayscaleImage, Size } from '../../domain/geometry';
 import { halveImage, removeThinLines } from './filters';
+import { findBandText } from './findBandText';
 import { findEdgePoints } from './findEdgePoints';
 import { findLines } from './findLines';
 import { findOutlines } from './findOutlines';
@@ -50,7 +51,7 @@ function selectOutline(candidates: Quadrilateral[], image: GrayscaleImage): Quad
   for (let attempt = 0; outline && attempt < MAX_ATTEMPTS; attempt++) {
     const tiles = measureTilesOutside(image, expandQuadrilateral(outline, OUTLINE_TOLERANCE));
     if (isMarginOfScan(tiles)) return null;
-    const print = findPrint(tiles, image);
+    const print = [...findPrint(tiles, image), ...findBandText(image, outline)];
     if (print.length === 0) return outline;
 
     const requiredPoints = [...expandQuadrilateral(outline, -2 * OUTLINE_TOLERANCE), ...print];

@@ -10,7 +10,7 @@ const MIN_GRADIENT = 3;
 const MIN_ISOTROPY = 0.25;
 
 /** The ratio of stroke contrast to `minGradient`. The corners of objects are below it. */
-const MIN_STROKE_RATIO = 0.55;
+const MIN_STROKE_RATIO = 0.65;
 
 /** How many times stronger print is than the median tile, or than a blank tile near it. */
 const MEDIAN_FACTOR = 3;

@@ -43,7 +43,7 @@ export function getDirection(start: Vector, end: Vector): Vector {
   return { x: (end.x - start.x) / length, y: (end.y - start.y) / length };
 }
 
-function translatePoint(point: Vector, direction: Vector, distance: number): Vector {
+export function translatePoint(point: Vector, direction: Vector, distance: number): Vector {
   return { x: point.x + direction.x * distance, y: point.y + direction.y * distance };
 }
 
