@@ -6,7 +6,8 @@ import { DOCUMENT_TYPES } from '../domain/document';
 import { offsetsSchema } from '../domain/fieldSchemas';
 import { sortOffsets } from '../domain/reminderOffsets';
 import type { Settings } from '../domain/settings';
-import type { ActionContext } from './ActionContext';
+import { getToday, type ActionContext } from './ActionContext';
+import { refreshStaleDocuments } from './documents/storeDocuments';
 import { reconcileNotifications } from './notifications/reconcileNotifications';
 
 export async function updateSettings(
@@ -20,6 +21,8 @@ export async function updateSettings(
       const offsets = changes.defaultOffsets?.[type];
       if (!offsets || isEqual(offsets, previous.defaultOffsets[type])) continue;
       await replaceDefaultOffsets(session, type, sortOffsets(offsetsSchema.parse(offsets)));
+      // A longer offset makes the periods of a recurring bill appear earlier.
+      await refreshStaleDocuments(session, getToday(context));
     }
   });
   await reconcileNotifications(context);

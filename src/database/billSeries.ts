@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { omit } from 'es-toolkit/object/omit';
 
 import type { BillSeries, StoredPeriod } from '../domain/billSeries';
@@ -19,9 +19,11 @@ export async function findSeries(session: Session, id: string): Promise<BillSeri
   return series ?? null;
 }
 
-/** The series that changed, or whose periods were generated for another day. */
+/** The series that changed, or whose periods were generated for another day and can differ today. */
 export function listStaleSeries(session: Session, today: IsoDate): Promise<BillSeries[]> {
-  return listSeries(session, sql`${billSeries.refreshedDate} is not ${today}`);
+  const { refreshedDate, endDate } = billSeries;
+  const hasEnded = sql`${endDate} < min(${refreshedDate}, ${today})`;
+  return listSeries(session, sql`${refreshedDate} is not ${today} and (${hasEnded}) is not true`);
 }
 
 /** Inserts or replaces series, and marks them as stale. */
@@ -58,4 +60,21 @@ export function listStoredPeriods(session: Session, seriesId: string): Promise<S
     .from(billDetails)
     .innerJoin(documents, eq(documents.id, billDetails.documentId))
     .where(eq(billDetails.seriesId, seriesId));
+}
+
+/** The period indexes whose id belongs to a document that is no longer in the series. */
+export async function listDetachedIndexes(session: Session, seriesId: string): Promise<number[]> {
+  const prefix = `${seriesId}_`;
+  const rows = await session
+    .select({ id: documents.id })
+    .from(documents)
+    .leftJoin(billDetails, eq(billDetails.documentId, documents.id))
+    .where(
+      and(
+        // A colon sorts after every digit.
+        between(documents.id, `${prefix}1`, `${prefix}:`),
+        sql`${billDetails.seriesId} is not ${seriesId}`,
+      ),
+    );
+  return rows.map(({ id }) => Number(id.slice(prefix.length))).filter(Number.isInteger);
 }

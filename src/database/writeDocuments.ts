@@ -73,6 +73,6 @@ export async function replaceDefaultOffsets(
   if (type !== 'bill') return;
   await session
     .update(billSeries)
-    .set({ reminderOffsets })
+    .set({ reminderOffsets, refreshedDate: null })
     .where(eq(billSeries.usesDefaultOffsets, true));
 }

@@ -13,6 +13,7 @@ export interface BillTemplate extends PaymentDetails {
   notes: string | null;
   reminderOffsets: number[];
   usesDefaultOffsets: boolean;
+  isPaidAutomatically: boolean;
 }
 
 /** A recurring bill. Each period is a bill of its own. */
@@ -30,7 +31,6 @@ export interface BillSeries extends BillTemplate {
   /** The day on which the series was created. Periods due before it are not generated. */
   trackedSince: IsoDate;
   reusesPaymentSlip: boolean;
-  isPaidAutomatically: boolean;
   deletedPeriodIndexes: number[];
   createdAt: Timestamp;
   updatedAt: Timestamp;
@@ -99,6 +99,20 @@ export function listExpectedPeriods(
 /** True for a period that the series may rewrite or remove. */
 export function isManagedPeriod(series: BillSeries, period: StoredPeriod): boolean {
   return period.isGenerated && period.periodIndex > series.templateIndex;
+}
+
+/** The generated periods that must not exist: they are after the end, or not expected yet. */
+export function listObsoletePeriods(
+  series: BillSeries,
+  storedPeriods: readonly StoredPeriod[],
+  expectedPeriods: readonly ScheduledPeriod[],
+): StoredPeriod[] {
+  const expectedIndexes = new Set(expectedPeriods.map(({ periodIndex }) => periodIndex));
+  return storedPeriods.filter((period) =>
+    isManagedPeriod(series, period)
+      ? !expectedIndexes.has(period.periodIndex)
+      : period.isGenerated && period.dueDate > (series.endDate ?? MAX_DATE),
+  );
 }
 
 export function createPeriodBill(series: BillSeries, period: ScheduledPeriod): Bill {

@@ -1,12 +1,17 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { union } from 'es-toolkit/array/union';
 import { pick } from 'es-toolkit/object/pick';
 
 import {
   getPeriodDueDate,
+  isManagedPeriod,
   type BillSeries,
   type BillTemplate,
   type IntervalMonths,
+  type ScheduledPeriod,
+  type StoredPeriod,
 } from './billSeries';
-import { addDays, type IsoDate } from './dates';
+import { addDays, addMonths, countMonthsBetween, getLaterDate, type IsoDate } from './dates';
 import type { Bill } from './document';
 
 export interface Recurrence {
@@ -21,13 +26,16 @@ interface PeriodEdit {
   bill: Bill;
   recurrence: Recurrence;
   appliesToLaterPeriods: boolean;
+  /** All periods of the series, after `bill` was stored. */
+  storedPeriods: readonly StoredPeriod[];
 }
+
+const SLIP_FIELDS = ['iban', 'creditorName', 'reference', 'referenceType', 'qrPayload'] as const;
 
 function createTemplate(bill: Bill): BillTemplate {
   return {
     ...pick(bill, ['title', 'issuer', 'notes', 'reminderOffsets', 'usesDefaultOffsets']),
-    ...pick(bill.details, ['amount', 'currency', 'iban', 'creditorName']),
-    ...pick(bill.details, ['reference', 'referenceType', 'qrPayload']),
+    ...pick(bill.details, ['amount', 'currency', 'isPaidAutomatically', ...SLIP_FIELDS]),
   };
 }
 
@@ -41,50 +49,112 @@ export function createSeries(bill: Bill, recurrence: Recurrence, today: IsoDate)
     anchorIndex: 0,
     templateIndex: 0,
     trackedSince: today,
-    isPaidAutomatically: bill.details.isPaidAutomatically,
     deletedPeriodIndexes: [],
     createdAt: bill.updatedAt,
     updatedAt: bill.updatedAt,
   };
 }
 
-/** Applies an edit of one period to the later ones. Earlier periods never change. */
-export function applyPeriodEdit(series: BillSeries, edit: PeriodEdit): BillSeries {
-  const { periodIndex, previous, bill, recurrence, appliesToLaterPeriods } = edit;
-  const { dueDate, isPaidAutomatically } = bill.details;
-  const changes: Partial<BillSeries> = {};
+/** The end date in the form of a period, which can be due after its series has ended. */
+export function getFormEndDate(series: BillSeries, dueDate: IsoDate): IsoDate | null {
+  return series.endDate && getLaterDate(series.endDate, dueDate);
+}
 
-  if (appliesToLaterPeriods || recurrence.reusesPaymentSlip !== series.reusesPaymentSlip) {
-    Object.assign(changes, createTemplate(bill));
-  }
-  // An unchanged due date keeps the anchor: 28 February must not replace 31 January.
-  const movesDueDates = appliesToLaterPeriods && dueDate !== previous.details.dueDate;
-  if (movesDueDates || recurrence.intervalMonths !== series.intervalMonths) {
-    changes.anchorDate = dueDate;
-    changes.anchorIndex = periodIndex;
-  }
-  if (recurrence.intervalMonths !== series.intervalMonths) {
+/** A change to the series leaves this period and earlier ones alone, like those paid by hand. */
+function findLastAutomaticPayment(periods: readonly StoredPeriod[]): StoredPeriod | undefined {
+  const paidPeriods = periods.filter(({ isGenerated, status }) => isGenerated && status === 'done');
+  return maxBy(paidPeriods, ({ periodIndex }) => periodIndex);
+}
+
+/** The new interval counts from the edited bill, and starts after the last period that stays. */
+function changeInterval(series: BillSeries, edit: PeriodEdit): Partial<BillSeries> {
+  const { dueDate } = edit.bill.details;
+  const { intervalMonths } = edit.recurrence;
+  const fixedPeriods = edit.storedPeriods.filter(
+    (period) => !isManagedPeriod(series, period) || period.status === 'done',
+  );
+  const last = maxBy(fixedPeriods, ({ periodIndex }) => periodIndex) ?? { ...edit, dueDate };
+  const monthCount = Math.max(0, countMonthsBetween(dueDate, last.dueDate));
+  return {
+    anchorDate: addMonths(dueDate, monthCount - (monthCount % intervalMonths)),
+    anchorIndex: last.periodIndex,
     // With another interval, a later index is no longer the period that the user deleted.
-    changes.deletedPeriodIndexes = series.deletedPeriodIndexes.filter(
-      (index) => index < periodIndex,
-    );
-  }
-  if (isPaidAutomatically !== previous.details.isPaidAutomatically) {
-    changes.isPaidAutomatically = isPaidAutomatically;
-  }
-
-  const templateIndex = Object.keys(changes).length > 0 ? periodIndex : series.templateIndex;
-  return { ...series, ...recurrence, ...changes, templateIndex };
+    deletedPeriodIndexes: series.deletedPeriodIndexes.filter((index) => index < last.periodIndex),
+  };
 }
 
-export function endSeriesWith(series: BillSeries, periodIndex: number): BillSeries {
-  return { ...series, endDate: getPeriodDueDate(series, periodIndex) };
+function getScheduleChanges(series: BillSeries, edit: PeriodEdit): Partial<BillSeries> {
+  const { periodIndex, previous, bill, recurrence, appliesToLaterPeriods } = edit;
+  const { dueDate } = bill.details;
+  if (recurrence.intervalMonths !== series.intervalMonths) return changeInterval(series, edit);
+  // An unchanged due date keeps the anchor: 28 February must not replace 31 January.
+  if (!appliesToLaterPeriods || dueDate === previous.details.dueDate) return {};
+  if (periodIndex >= series.anchorIndex) return { anchorDate: dueDate, anchorIndex: periodIndex };
+  // The periods before the anchor can have had another interval, so the anchor keeps its distance.
+  const monthCount = countMonthsBetween(previous.details.dueDate, series.anchorDate);
+  return { anchorDate: addMonths(dueDate, monthCount) };
 }
 
-export function endSeriesBefore(series: BillSeries, periodIndex: number): BillSeries {
-  return { ...series, endDate: addDays(getPeriodDueDate(series, periodIndex), -1) };
+function getTemplateChanges(series: BillSeries, edit: PeriodEdit): Partial<BillTemplate> {
+  const { previous, bill, recurrence, appliesToLaterPeriods } = edit;
+  if (appliesToLaterPeriods) return createTemplate(bill);
+  const { isPaidAutomatically } = bill.details;
+  const changesSlipAnswer = recurrence.reusesPaymentSlip !== series.reusesPaymentSlip;
+  return {
+    ...(changesSlipAnswer && pick(bill.details, SLIP_FIELDS)),
+    ...(isPaidAutomatically !== previous.details.isPaidAutomatically && { isPaidAutomatically }),
+  };
 }
 
-export function excludePeriod(series: BillSeries, periodIndex: number): BillSeries {
-  return { ...series, deletedPeriodIndexes: [...series.deletedPeriodIndexes, periodIndex] };
+/** Applies an edit of one period to the later ones. Earlier and paid periods never change. */
+export function applyPeriodEdit(series: BillSeries, edit: PeriodEdit): BillSeries {
+  const { periodIndex, previous, recurrence, appliesToLaterPeriods, storedPeriods } = edit;
+  const keepsEndDate = recurrence.endDate === getFormEndDate(series, previous.details.dueDate);
+  const endDate = keepsEndDate ? series.endDate : recurrence.endDate;
+  const changes = { ...getScheduleChanges(series, edit), ...getTemplateChanges(series, edit) };
+  const changed = { ...series, ...recurrence, endDate, ...changes };
+  if (Object.keys(changes).length === 0) return changed;
+
+  const templateIndex = Math.max(
+    periodIndex,
+    changed.anchorIndex,
+    findLastAutomaticPayment(storedPeriods)?.periodIndex ?? 0,
+    // The values that stay in the template were never meant for the periods before it.
+    appliesToLaterPeriods ? 0 : series.templateIndex,
+  );
+  return { ...changed, templateIndex };
+}
+
+/** The due date before the user moved it. The series does not know those before its anchor. */
+function getScheduledDate(series: BillSeries, { periodIndex, dueDate }: ScheduledPeriod): IsoDate {
+  return periodIndex < series.anchorIndex ? dueDate : getPeriodDueDate(series, periodIndex);
+}
+
+/** Never extends a series that ends earlier. */
+function endSeries(series: BillSeries, endDate: IsoDate): BillSeries {
+  return series.endDate !== null && series.endDate < endDate ? series : { ...series, endDate };
+}
+
+/** Later periods that are due already stay, so that no unpaid bill drops out of sight. */
+export function endSeriesWith(
+  series: BillSeries,
+  period: ScheduledPeriod,
+  today: IsoDate,
+): BillSeries {
+  return endSeries(series, getLaterDate(getScheduledDate(series, period), today));
+}
+
+/** Later periods that were paid automatically stay. */
+export function endSeriesBefore(
+  series: BillSeries,
+  period: ScheduledPeriod,
+  storedPeriods: readonly StoredPeriod[],
+): BillSeries {
+  const dayBefore = addDays(getScheduledDate(series, period), -1);
+  const lastPaidDate = findLastAutomaticPayment(storedPeriods)?.dueDate ?? dayBefore;
+  return endSeries(series, getLaterDate(dayBefore, lastPaidDate));
+}
+
+export function excludePeriods(series: BillSeries, periodIndexes: readonly number[]): BillSeries {
+  return { ...series, deletedPeriodIndexes: union(series.deletedPeriodIndexes, periodIndexes) };
 }

@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit/object/pick';
 
 import type { BillSeries, IntervalMonths } from './billSeries';
+import { getFormEndDate } from './billSeriesChanges';
 import { pickContractTerms } from './buildDocument';
 import { getDefaultCurrency, getDefaultWarrantyMonths } from './countries';
 import type { IsoDate } from './dates';
@@ -116,7 +117,7 @@ function toBillValues(bill: Bill, series: BillSeries | null): Partial<FormValues
     reference: formatReference(reference ?? ''),
     isPaid: isMarkedPaid(bill),
     intervalMonths: series?.intervalMonths ?? null,
-    recurrenceEndDate: series?.endDate ?? null,
+    recurrenceEndDate: series && getFormEndDate(series, bill.details.dueDate),
     reusesPaymentSlip: series?.reusesPaymentSlip ?? null,
   };
 }

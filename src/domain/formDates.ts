@@ -2,7 +2,7 @@ import type { DateTime } from 'luxon';
 
 import { calculateContractPeriod } from './contractPeriods';
 import { addMonths, toIsoDate, type IsoDate } from './dates';
-import type { ContractPeriod, ContractTerms } from './document';
+import { MAX_NOTICE, MAX_TERM_MONTHS, type ContractPeriod, type ContractTerms } from './document';
 import type { FormValues } from './documentForm';
 import { getContractTarget } from './documentStatus';
 import { MAX_OFFSET_COUNT } from './reminderOffsets';
@@ -16,7 +16,11 @@ export interface ReminderChoice {
   notice: 'allPast' | 'onTheDayAdded' | null;
 }
 
-/** Null while a term is missing. */
+function isCountUpTo(max: number, value: number | null): value is number {
+  return value !== null && value <= max;
+}
+
+/** Null while a term is missing or out of range. */
 export function previewContract(
   values: FormValues,
   today: IsoDate,
@@ -25,11 +29,12 @@ export function previewContract(
     resolveTerms(values);
   if (
     startDate === null ||
-    minTermMonths === null ||
-    renewalMonths === null ||
-    noticeValue === null
-  )
+    !isCountUpTo(MAX_TERM_MONTHS, minTermMonths) ||
+    !isCountUpTo(MAX_TERM_MONTHS, renewalMonths) ||
+    !isCountUpTo(MAX_NOTICE[otherTerms.noticeUnit], noticeValue)
+  ) {
     return null;
+  }
   const terms = { startDate, minTermMonths, renewalMonths, noticeValue, ...otherTerms };
   return { ...terms, ...calculateContractPeriod(terms, today) };
 }

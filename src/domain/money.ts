@@ -35,7 +35,7 @@ export function parseAmount(text: string): AmountResult {
   if (AMBIGUOUS_AMOUNT.test(number)) return { error: 'amountAmbiguous' };
 
   const match = AMOUNT_FORMATS.find((format) => format.test(number))?.exec(number);
-  if (!match || !/\d/.test(number)) return { error: 'amountInvalid' };
+  if (!match || !/\d/.test(text)) return { error: 'amountInvalid' };
 
   const [, integerPart = '', decimals = ''] = match;
   const amount = Number(integerPart.replace(/\D/g, '') + decimals.padEnd(2, '0'));

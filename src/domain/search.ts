@@ -1,6 +1,7 @@
 const MAX_SEARCH_TERM_COUNT = 12;
 const EXCERPT_CONTEXT_LENGTH = 24;
 const EXCERPT_LENGTH = 120;
+const LINE_BREAK = /[\n\f]/;
 
 /** Letters that Unicode does not decompose, and the apostrophe that phone keyboards insert. */
 const REPLACEMENTS: Record<string, string> = {
@@ -56,14 +57,32 @@ export function splitByMatches(text: string, terms: readonly string[]): TextSegm
   return segments;
 }
 
-/** The part of a line of `text` around the first occurrence of `term`, or null without one. */
-export function extractExcerpt(text: string, term: string): string | null {
-  for (const line of text.split('\n')) {
-    const matchIndex = normalizeSearchText(line).indexOf(term);
-    if (matchIndex === -1) continue;
-    const startIndex = line.lastIndexOf(' ', matchIndex - EXCERPT_CONTEXT_LENGTH) + 1;
-    const excerpt = line.slice(startIndex, matchIndex + EXCERPT_LENGTH).replace(/\s+/g, ' ');
-    return startIndex > 1 ? `…${excerpt}` : excerpt;
-  }
-  return null;
+/** The index in `line` of the first occurrence of `term`. */
+function findMatchIndex(line: string, term: string): number {
+  const normalizedLine = normalizeSearchText(line);
+  if (normalizedLine.length === line.length) return normalizedLine.indexOf(term);
+  // Characters such as `ß` and `…` have shifted the indexes.
+  const [firstSegment] = splitByMatches(line, [term]);
+  return firstSegment?.isMatch === false ? firstSegment.text.length : 0;
+}
+
+/**
+ * The part of a line of `text` around the first occurrence of `term`, or null without one. A caller
+ * that has stored `normalizedText` passes it, because normalizing is most of the cost.
+ */
+export function extractExcerpt(
+  text: string,
+  term: string,
+  normalizedText = normalizeSearchText(text),
+): string | null {
+  const normalizedIndex = normalizedText.indexOf(term);
+  if (normalizedIndex === -1) return null;
+  const lineNumber = normalizedText.slice(0, normalizedIndex).split(LINE_BREAK).length;
+  const line = text.split(LINE_BREAK, lineNumber).at(-1) ?? '';
+
+  const matchIndex = findMatchIndex(line, term);
+  const startIndex = Math.max(0, matchIndex - EXCERPT_CONTEXT_LENGTH);
+  const context = line.slice(startIndex, matchIndex);
+  const prefix = startIndex > 0 ? `…${context.slice(context.indexOf(' ') + 1)}` : context;
+  return (prefix + line.slice(matchIndex, matchIndex + EXCERPT_LENGTH)).replace(/\s+/g, ' ');
 }

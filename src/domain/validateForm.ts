@@ -13,7 +13,7 @@ type IncompleteTerms = Pick<FormValues, keyof ContractTerms>;
 export function resolveTerms(values: FormValues): IncompleteTerms {
   const { startDate, printedLastDay, renewalMode, noticeValue, noticeUnit } = values;
   if (values.isHealthInsuranceCH) return { ...HEALTH_INSURANCE_TERMS, startDate };
-  const renewalMonthsByMode = { ends: 0, renews: values.renewalMonths, continues: 1 };
+  const renewalMonthsByMode = { ends: 0, renews: values.renewalMonths || null, continues: 1 };
   return {
     startDate,
     printedLastDay,

@@ -3,7 +3,7 @@ import type { Corners } from '../../domain/geometry';
 import type { ImageFile } from '../../services/capture';
 import type { ActionContext } from '../ActionContext';
 import { createLocalUri, getFileName, getPageCacheUri } from '../files/fileLocations';
-import { deleteTemporaryFiles } from '../files/staging';
+import { deleteOnFailure, deleteTemporaryFiles } from '../files/staging';
 
 export interface Crop {
   /** The upright photo before cropping. */
@@ -29,10 +29,12 @@ export async function stageFile(
   const { fileSystem } = context.services;
   const localUri = createLocalUri(properties.mime);
   const uri = `${context.stagingDirectoryUri}/${getFileName(localUri)}`;
-  await fileSystem.createDirectory(context.stagingDirectoryUri);
-  await fileSystem.moveFile(sourceUri, uri);
-  const bytes = (await fileSystem.getFileSize(uri)) ?? 0;
-  return { ...properties, uri, localUri, bytes, qrPayloads: null, text: '', crop: null };
+  return deleteOnFailure(context, [sourceUri, uri], async () => {
+    await fileSystem.createDirectory(context.stagingDirectoryUri);
+    await fileSystem.moveFile(sourceUri, uri);
+    const bytes = (await fileSystem.getFileSize(uri)) ?? 0;
+    return { ...properties, uri, localUri, bytes, qrPayloads: null, text: '', crop: null };
+  });
 }
 
 export function isStaged(context: ActionContext, file: LocatedFile): boolean {

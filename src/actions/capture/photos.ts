@@ -3,8 +3,8 @@ import { calculateCroppedSize } from '../../domain/cropping';
 import type { Corners } from '../../domain/geometry';
 import type { ImageFile } from '../../services/capture';
 import type { ActionContext } from '../ActionContext';
-import { deleteTemporaryFiles } from '../files/staging';
-import { discardDraftFiles, stageFile, type Crop, type DraftFile } from './draftFiles';
+import { deleteOnFailure, deleteTemporaryFiles } from '../files/staging';
+import { stageFile, type Crop, type DraftFile } from './draftFiles';
 
 /** Enough for the densest QR-bill on a whole page, and small enough to decode in memory. */
 const ORIGINAL_JPEG = { maxEdge: 4096, quality: 0.92 };
@@ -61,7 +61,9 @@ export async function createPhotoPage(
   } catch (error) {
     // Cropping is an improvement, so its failure must not cost the page.
     console.warn(error);
-    return renderCrop(context, { original, corners: null });
+    return deleteOnFailure(context, [original.uri], () =>
+      renderCrop(context, { original, corners: null }),
+    );
   }
 }
 
@@ -80,6 +82,8 @@ export async function recropPhoto(
     (file.crop?.original ?? file).uri,
     rotationDegrees,
   );
-  const cropped = await renderCrop(context, { original, corners });
+  const cropped = await deleteOnFailure(context, [original.uri], () =>
+    renderCrop(context, { original, corners }),
+  );
   return { ...cropped, text: file.text, qrPayloads: file.qrPayloads };
 }

@@ -92,7 +92,9 @@ export function decideContract(
   decision: ContractDecision,
 ): Promise<StatusChange | null> {
   return applyTransition(context, documentId, (document, now) =>
-    document.type === 'contract' ? toDecided(document, decision, now) : null,
+    document.type === 'contract' && document.status !== 'done'
+      ? toDecided(document, decision, now)
+      : null,
   );
 }
 

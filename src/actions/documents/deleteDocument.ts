@@ -1,10 +1,11 @@
 import type { DateTime } from 'luxon';
 
 import { listAttachments } from '../../database/attachments';
+import { listStoredPeriods } from '../../database/billSeries';
 import type { Session } from '../../database/openDatabase';
 import { findDocument } from '../../database/readDocuments';
 import { deleteDocuments } from '../../database/writeDocuments';
-import { endSeriesBefore, excludePeriod } from '../../domain/billSeriesChanges';
+import { endSeriesBefore, excludePeriods } from '../../domain/billSeriesChanges';
 import { advanceTimestamp, toIsoDate } from '../../domain/dates';
 import type { ActionContext } from '../ActionContext';
 import { deleteUnreferencedFiles } from '../files/attachmentFiles';
@@ -12,7 +13,7 @@ import { reconcileNotifications } from '../notifications/reconcileNotifications'
 import { findMembership, storeSeries } from './seriesPeriods';
 
 export interface DeleteOptions {
-  /** For a period of a recurring bill: also removes the later periods that the user has not changed. */
+  /** For a period of a recurring bill: also removes later periods that are unchanged and unpaid. */
   endsSeries?: boolean;
 }
 
@@ -26,9 +27,11 @@ async function deleteRecords(
   await deleteDocuments(session, [documentId]);
   if (!membership) return;
 
-  const { periodIndex } = membership;
-  const withoutPeriod = excludePeriod(membership.series, periodIndex);
-  const series = options.endsSeries ? endSeriesBefore(withoutPeriod, periodIndex) : withoutPeriod;
+  const { period } = membership;
+  const withoutPeriod = excludePeriods(membership.series, [period.periodIndex]);
+  const series = options.endsSeries
+    ? endSeriesBefore(withoutPeriod, period, await listStoredPeriods(session, withoutPeriod.id))
+    : withoutPeriod;
   const updatedAt = advanceTimestamp(series.updatedAt, now);
   await storeSeries(session, { ...series, updatedAt }, toIsoDate(now));
 }

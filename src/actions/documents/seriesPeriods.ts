@@ -10,8 +10,8 @@ import { deleteDocuments, writeDocuments } from '../../database/writeDocuments';
 import {
   createPeriodBill,
   getPeriodId,
-  isManagedPeriod,
   listExpectedPeriods,
+  listObsoletePeriods,
   type BillSeries,
   type ScheduledPeriod,
 } from '../../domain/billSeries';
@@ -21,7 +21,7 @@ import { refreshDocument } from '../../domain/documentStatus';
 
 export interface SeriesMembership {
   series: BillSeries;
-  periodIndex: number;
+  period: ScheduledPeriod;
 }
 
 /** Null unless `document` is a period of a recurring bill. */
@@ -30,10 +30,10 @@ export async function findMembership(
   document: Document | null,
 ): Promise<SeriesMembership | null> {
   if (document?.type !== 'bill') return null;
-  const { seriesId, periodIndex } = document.details;
+  const { seriesId, periodIndex, dueDate } = document.details;
   if (seriesId === null || periodIndex === null) return null;
   const series = await findSeries(session, seriesId);
-  return series && { series, periodIndex };
+  return series && { series, period: { periodIndex, dueDate } };
 }
 
 function writePeriods(
@@ -55,11 +55,10 @@ export async function refreshSeriesPeriods(
   const storedPeriods = await listStoredPeriods(session, series.id);
   const expectedPeriods = listExpectedPeriods(series, storedPeriods, today);
   const storedIndexes = new Set(storedPeriods.map(({ periodIndex }) => periodIndex));
-  const expectedIndexes = new Set(expectedPeriods.map(({ periodIndex }) => periodIndex));
 
-  const obsoleteIds = storedPeriods
-    .filter((period) => isManagedPeriod(series, period) && !expectedIndexes.has(period.periodIndex))
-    .map(({ periodIndex }) => getPeriodId(series.id, periodIndex));
+  const obsoleteIds = listObsoletePeriods(series, storedPeriods, expectedPeriods).map(
+    ({ periodIndex }) => getPeriodId(series.id, periodIndex),
+  );
   await deleteDocuments(session, obsoleteIds);
 
   const newPeriods = expectedPeriods.filter(({ periodIndex }) => !storedIndexes.has(periodIndex));

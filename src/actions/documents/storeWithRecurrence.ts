@@ -1,14 +1,19 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { DateTime } from 'luxon';
 
-import { deleteSeries, listStoredPeriods, writeSeries } from '../../database/billSeries';
+import {
+  deleteSeries,
+  listDetachedIndexes,
+  listStoredPeriods,
+  writeSeries,
+} from '../../database/billSeries';
 import type { Session } from '../../database/openDatabase';
-import type { BillSeries } from '../../domain/billSeries';
+import type { BillSeries, StoredPeriod } from '../../domain/billSeries';
 import {
   applyPeriodEdit,
   createSeries,
   endSeriesWith,
-  excludePeriod,
+  excludePeriods,
   type Recurrence,
 } from '../../domain/billSeriesChanges';
 import { advanceTimestamp, toIsoDate, type IsoDate } from '../../domain/dates';
@@ -38,37 +43,40 @@ function getRecurrence(input: DocumentInput): Recurrence | null {
   };
 }
 
+/** A period that became another type of document keeps its id, and must not be overwritten. */
+async function excludeDetachedPeriods(session: Session, series: BillSeries): Promise<BillSeries> {
+  return excludePeriods(series, await listDetachedIndexes(session, series.id));
+}
+
 async function startSeries(
   session: Session,
   bill: Bill,
   recurrence: Recurrence,
   today: IsoDate,
 ): Promise<void> {
-  const series = createSeries(bill, recurrence, today);
+  const series = await excludeDetachedPeriods(session, createSeries(bill, recurrence, today));
   const details = { ...bill.details, seriesId: series.id, periodIndex: 0 };
+  // The bill refers to its series, and the later periods depend on the bill.
   await writeSeries(session, [series]);
   await storeDocuments(session, [{ ...bill, details }], today);
-  await refreshSeriesPeriods(session, series, today);
+  await storeSeries(session, series, today);
 }
 
 function applyEditToSeries(
-  { series, periodIndex }: SeriesMembership,
-  edit: DocumentEdit,
+  { series, period }: SeriesMembership,
+  { previous, document: bill, input }: DocumentEdit,
+  storedPeriods: readonly StoredPeriod[],
+  today: IsoDate,
 ): BillSeries {
-  const { previous, document: bill, input } = edit;
+  const { periodIndex } = period;
   if (previous?.type !== 'bill' || bill.type !== 'bill' || input.type !== 'bill') {
-    return excludePeriod(series, periodIndex);
+    return excludePeriods(series, [periodIndex]);
   }
   const recurrence = getRecurrence(input);
-  if (!recurrence) return endSeriesWith(series, periodIndex);
+  if (!recurrence) return endSeriesWith(series, period, today);
   const { appliesToLaterPeriods } = input;
-  return applyPeriodEdit(series, {
-    periodIndex,
-    previous,
-    bill,
-    recurrence,
-    appliesToLaterPeriods,
-  });
+  const edit = { periodIndex, previous, bill, recurrence, appliesToLaterPeriods, storedPeriods };
+  return applyPeriodEdit(series, edit);
 }
 
 async function updateSeries(
@@ -78,14 +86,14 @@ async function updateSeries(
   now: DateTime,
 ): Promise<void> {
   const today = toIsoDate(now);
-  const series = applyEditToSeries(membership, edit);
-  if (isEqual(series, membership.series)) await refreshSeriesPeriods(session, series, today);
-  else
-    await storeSeries(
-      session,
-      { ...series, updatedAt: advanceTimestamp(series.updatedAt, now) },
-      today,
-    );
+  const storedPeriods = await listStoredPeriods(session, membership.series.id);
+  const series = applyEditToSeries(membership, edit, storedPeriods, today);
+  if (isEqual(series, membership.series)) {
+    await refreshSeriesPeriods(session, series, today);
+  } else {
+    const changed = { ...series, updatedAt: advanceTimestamp(series.updatedAt, now) };
+    await storeSeries(session, await excludeDetachedPeriods(session, changed), today);
+  }
 
   // A series that is stopped with a single period is an ordinary bill again.
   const isStopped = edit.input.type === 'bill' && edit.input.intervalMonths === null;

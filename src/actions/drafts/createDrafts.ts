@@ -11,18 +11,6 @@ import { loadDocumentRecord, type DocumentRecord } from '../documents/loadDocume
 import type { Draft, DraftItem } from './Draft';
 import { toDraftFiles } from './recognizedText';
 
-/** What a dunning letter or a period's slip changes in the saved bill. */
-const SLIP_FIELDS = [
-  'amount',
-  'currency',
-  'dueDate',
-  'docDate',
-  'creditorName',
-  'iban',
-  'reference',
-  'qrPayload',
-] as const;
-
 async function createDraft(
   context: ActionContext,
   values: Partial<FormValues>,
@@ -93,6 +81,16 @@ export async function createWarrantyDraft(
   };
 }
 
+/** What a dunning letter or a period's slip changes in the saved bill. */
+function listSlipFields(values: FormValues): (keyof FormValues)[] {
+  const fields = ['amount', 'dueDate', 'docDate', 'creditorName', 'iban', 'reference'] as const;
+  const filledFields = fields.filter((field) => values[field]);
+  // A QR code without a reference says that there is none.
+  if (values.qrPayload) return [...filledFields, 'currency', 'reference', 'qrPayload'];
+  // Without an amount, the currency is only the form's default.
+  return values.amount ? [...filledFields, 'currency'] : filledFields;
+}
+
 /** An edit of the saved bill `billId` that takes the pages of `draft` and the slip of `item`. */
 export async function createUpdateDraft(
   context: ActionContext,
@@ -104,11 +102,11 @@ export async function createUpdateDraft(
   if (!record) throw new Error(`No document has billId ${billId}`);
   const edit = await createEditDraft(context, record);
 
-  const filledFields = SLIP_FIELDS.filter((field) => item.values[field]);
+  const slipFields = listSlipFields(item.values);
   const items = edit.items.map((editItem) => ({
     ...editItem,
-    values: { ...editItem.values, ...pick(item.values, filledFields) },
-    sources: pick(item.sources, filledFields),
+    values: { ...editItem.values, ...pick(item.values, slipFields) },
+    sources: pick(item.sources, slipFields),
   }));
   return { ...draft, id: edit.id, mode: edit.mode, files: [...edit.files, ...draft.files], items };
 }

@@ -34,3 +34,17 @@ export async function deleteTemporaryFiles(
 ): Promise<void> {
   await Promise.allSettled(uris.map((uri) => context.services.fileSystem.deletePath(uri)));
 }
+
+/** Runs `operation`, and deletes the temporary files at `uris` when it rejects. */
+export async function deleteOnFailure<Result>(
+  context: ActionContext,
+  uris: readonly string[],
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await operation();
+  } catch (error) {
+    await deleteTemporaryFiles(context, uris);
+    throw error;
+  }
+}

@@ -12,7 +12,7 @@ import { CODE_SIZE, renderSwissQrCode } from './swissQrCode';
 function agreesWithFields(payload: string, details: PaymentDetails): boolean {
   const qrBill = parseQrBill(payload);
   return (
-    qrBill !== null &&
+    qrBill?.isNotice === false &&
     qrBill.iban === details.iban &&
     qrBill.reference === details.reference &&
     qrBill.currency === details.currency &&

@@ -1,0 +1,26 @@
+import { captureFiles } from '../../../test/captures';
+import { createTestContext } from '../../../test/factories';
+import { createFakePdf, readFakeImage } from '../../../test/fakes/fakeFiles';
+import { getPageCacheRootUri } from './fileLocations';
+import { getPageImageUri } from './pageImages';
+
+async function createPdfPage() {
+  const context = await createTestContext();
+  const { files } = await captureFiles(context, [createFakePdf([{}, { lines: ['Page 2'] }])]);
+  const page = { file: files[0], pageIndex: 1 };
+  return { ...context.services, getUri: () => getPageImageUri(context, page, 'thumbnail') };
+}
+
+test('renders a page once for simultaneous requests', async () => {
+  const { pdfRenderer, getUri } = await createPdfPage();
+  const renderPage = jest.spyOn(pdfRenderer, 'renderPage');
+  await Promise.all([getUri(), getUri()]);
+  expect(renderPage).toHaveBeenCalledTimes(1);
+});
+
+test('renders a page again after the system has emptied the cache', async () => {
+  const { fileSystem, getUri } = await createPdfPage();
+  await getUri();
+  await fileSystem.deletePath(getPageCacheRootUri(fileSystem));
+  expect(readFakeImage(fileSystem, await getUri()).lines).toEqual(['Page 2']);
+});
