@@ -88,7 +88,8 @@ export class HouseholdModel {
     if (input.type !== 'bill' || !input.appliesToLaterPeriods) return;
 
     const movesDueDates = input.dueDate !== (previous.input as BillInput).dueDate;
-    for (const later of this.listLaterGeneratedPeriods(previous)) {
+    const lastUnchanged = this.findLastAutomaticPayment(previous, today) ?? previous;
+    for (const later of this.listLaterGeneratedPeriods(lastUnchanged)) {
       const monthCount = (later.period!.index - previous.period!.index) * input.intervalMonths!;
       const dueDate = movesDueDates
         ? shiftMonths(input.dueDate, monthCount)
@@ -127,9 +128,12 @@ export class HouseholdModel {
   }
 
   /** `id` is a generated period. */
-  endSeriesBefore(id: string) {
-    const { input, period } = this.getDocument(id);
-    this.seriesById.get(period!.seriesId)!.endDate = shiftDays((input as BillInput).dueDate, -1);
+  endSeriesBefore(id: string, today: string) {
+    const document = this.getDocument(id);
+    const lastPaid = this.findLastAutomaticPayment(document, today);
+    this.seriesById.get(document.period!.seriesId)!.endDate = lastPaid
+      ? (lastPaid.input as BillInput).dueDate
+      : shiftDays((document.input as BillInput).dueDate, -1);
   }
 
   snoozeDocument(documentId: string, today: string) {
@@ -179,6 +183,14 @@ export class HouseholdModel {
     if (input.type !== 'bill' || !isGenerated) return true;
     const { startDate, endDate } = this.seriesById.get(period!.seriesId)!;
     return input.dueDate >= startDate && input.dueDate <= (endDate ?? NO_END);
+  }
+
+  /** A change to the series leaves the periods up to this one as they are. */
+  private findLastAutomaticPayment(first: ModelDocument, today: string) {
+    return this.listLaterGeneratedPeriods(first).findLast((document) => {
+      const { isPaidAutomatically, dueDate } = document.input as BillInput;
+      return isPaidAutomatically && dueDate <= today && this.hasDocument(document);
+    });
   }
 
   private listLaterGeneratedPeriods({ period: first }: ModelDocument) {

@@ -1,6 +1,5 @@
 import { refreshDocuments } from '../../src/actions/documents/refreshDocuments';
 import { markRemindersSeen } from '../../src/actions/notifications/markRemindersSeen';
-import { reconcileNotifications } from '../../src/actions/notifications/reconcileNotifications';
 import { startApp } from '../../src/actions/startApp';
 import { getSettings } from '../../src/database/settings';
 import { DAY } from './calendar';
@@ -27,7 +26,6 @@ export function advanceTime(world: World, instant: number) {
 /** What the app does at launch and at midnight. */
 export async function refreshApp({ context, system }: World) {
   await refreshDocuments(context);
-  await reconcileNotifications(context, { resubmitsAll: true });
   const ids = await system.notificationScheduler.listScheduledIds();
   if (ids.some((id) => id.startsWith('open-app')) && ids.length < MAX_PENDING_REQUESTS - 1) {
     throw new Error(`The notice is scheduled with only ${ids.length} pending requests`);
@@ -76,7 +74,7 @@ async function setWrongClockAndCorrect(world: World) {
 
   system.setClock(wrongInstant);
   if (random.getBoolean(0.3)) {
-    system.setClock(correctInstant);
+    system.setTime(correctInstant);
     if (wrongInstant > correctInstant) checker.allowLoss('clock jump');
     return;
   }

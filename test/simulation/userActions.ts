@@ -78,9 +78,9 @@ function restoreFromHistory({ system, model, context }: World, id: string) {
   return restoreDocument(context, id);
 }
 
-function removeDocument({ random, model, context }: World, id: string) {
+function removeDocument({ random, system, model, context }: World, id: string) {
   const endsSeries = model.getDocument(id).isGenerated && random.getBoolean(0.5);
-  if (endsSeries) model.endSeriesBefore(id);
+  if (endsSeries) model.endSeriesBefore(id, system.today);
   model.deleteDocument(id);
   return deleteDocument(context, id, { endsSeries });
 }

@@ -1,19 +1,16 @@
 import { noop } from 'es-toolkit/function/noop';
 
 import type { Database } from '../../database/openDatabase';
-import type { PlanSummary } from '../../database/reminders/planSummary';
 import { readSnapshot, storeOutcome } from '../../database/reminders/reconciliation';
 import { listPrematureIds, markScheduled } from '../../database/reminders/reminderStates';
 import { writeSettings } from '../../database/settings';
 import { toIsoDate, toTimestamp, type Timestamp } from '../../domain/dates';
 import { listCurrentOccurrences } from '../../domain/reminders/occurrences';
-import {
-  planNotifications,
-  type PlannedNotification,
-} from '../../domain/reminders/planNotifications';
+import { planNotifications } from '../../domain/reminders/planNotifications';
 import { planReminderChanges } from '../../domain/reminders/planReminderChanges';
+import { summarizePlan } from '../../domain/reminders/planSummary';
 import { classifySubmissions } from '../../domain/reminders/submissions';
-import { createTiming, type Timing } from '../../domain/reminders/timing';
+import { createTiming } from '../../domain/reminders/timing';
 import type { ActionContext } from '../ActionContext';
 import { submitNotifications } from './submitNotifications';
 
@@ -27,15 +24,6 @@ async function resetPrematureReminders(database: Database, now: Timestamp): Prom
   if (ids.length > 0) await database.runTransaction((session) => markScheduled(session, ids));
 }
 
-function summarizePlan(notifications: PlannedNotification[], timing: Timing): PlanSummary {
-  const next = notifications.find(({ fireAt }) => fireAt > timing.now);
-  const deadline = next?.deadlines[0];
-  return {
-    reconciledDate: timing.today,
-    nextReminder: deadline ? { fireAt: next.fireAt, title: deadline.title } : null,
-  };
-}
-
 async function runReconciliation(
   { database, services }: ActionContext,
   resubmitsAll: boolean,
@@ -46,7 +34,7 @@ async function runReconciliation(
   const now = services.clock.getNow();
   await resetPrematureReminders(database, toTimestamp(now));
   const snapshot = await database.runQuery((session) => readSnapshot(session, toIsoDate(now)));
-  const { settings, sources, seriesSources, snoozes, scheduledReminders } = snapshot;
+  const { settings, sources, seriesSources, snoozes, scheduledReminders, summary } = snapshot;
 
   const { followUpsOn } = settings;
   const timing = createTiming(now, settings.notifyTime);
@@ -54,7 +42,6 @@ async function runReconciliation(
   const currentOccurrences = listCurrentOccurrences(sources, snoozes, followUpsOn);
   const input = { sources, seriesSources, currentOccurrences, submissions, followUpsOn, timing };
   const notifications = settings.notificationsOn ? planNotifications(input) : [];
-  const reconciledDate = snapshot.summary?.reconciledDate ?? timing.today;
 
   // Also without permission, which the user can grant later without opening the app.
   const { pendingSubmissions, hasFailed } = await submitNotifications(services, {
@@ -70,10 +57,10 @@ async function runReconciliation(
       ...input,
       notifications,
       scheduledReminders,
-      reconciledDate,
+      summary,
     }),
     submissions: [...submissions.delivered, ...pendingSubmissions],
-    summary: summarizePlan(notifications, timing),
+    summary: summarizePlan(notifications, summary, timing),
     // iOS can refuse requests without permission, for which Upcoming has its own banner.
     hasSchedulingFailed: hasFailed && (await scheduler.getPermission()) === 'granted',
     now: timing.now,

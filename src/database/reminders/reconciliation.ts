@@ -4,11 +4,12 @@ import type { IsoDate, Timestamp } from '../../domain/dates';
 import type { ReminderSource, SeriesSource } from '../../domain/reminders/deadlines';
 import type { Snooze } from '../../domain/reminders/occurrences';
 import type { ReminderChanges, StoredReminder } from '../../domain/reminders/planReminderChanges';
+import type { PlanSummary } from '../../domain/reminders/planSummary';
 import type { Submission } from '../../domain/reminders/submissions';
 import type { Settings } from '../../domain/settings';
 import type { Database, Session } from '../openDatabase';
 import { getSettings, writeSettings } from '../settings';
-import { findPlanSummary, writePlanSummary, type PlanSummary } from './planSummary';
+import { getPlanSummary, writePlanSummary } from './planSummary';
 import { listReminderSources, listSeriesSources } from './reminderSources';
 import { applyReminderChanges, listScheduledReminders } from './reminderStates';
 import { listCurrentSnoozes } from './snoozes';
@@ -22,7 +23,7 @@ interface Snapshot {
   snoozes: Snooze[];
   scheduledReminders: StoredReminder[];
   submissions: Submission[];
-  summary: PlanSummary | null;
+  summary: PlanSummary;
 }
 
 /** Everything that one reconciliation writes. */
@@ -44,7 +45,7 @@ export async function readSnapshot(session: Session, today: IsoDate): Promise<Sn
     snoozes,
     scheduledReminders: await listScheduledReminders(session),
     submissions: await listSubmissions(session),
-    summary: await findPlanSummary(session),
+    summary: await getPlanSummary(session),
   };
 }
 

@@ -1,12 +1,12 @@
 import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit/object/omit';
 
-import type { Timestamp } from '../../domain/dates';
+import type { NextReminder } from '../../domain/reminders/planSummary';
 import type { Reminder } from '../../domain/reminders/reminder';
 import type { Session } from '../openDatabase';
 import { documents } from '../schema/documents';
-import { reminders } from '../schema/reminders';
-import { findPlanSummary } from './planSummary';
+import { planSummary, reminders } from '../schema/reminders';
+import { LATEST_ROW_ID } from './planSummary';
 
 /** The scheduled and fired reminders of the document's current target and offsets. */
 export function listDocumentReminders(session: Session, documentId: string): Promise<Reminder[]> {
@@ -27,11 +27,10 @@ export function listDocumentReminders(session: Session, documentId: string): Pro
     .orderBy(reminders.fireAt);
 }
 
-/** The next notification, with the title of its earliest document. Null while notifications are off. */
-export async function findNextReminder(
-  session: Session,
-): Promise<{ fireAt: Timestamp; title: string } | null> {
-  return (await findPlanSummary(session))?.nextReminder ?? null;
+/** Null while notifications are off. */
+export async function findNextReminder(session: Session): Promise<NextReminder | null> {
+  const [row] = await session.select().from(planSummary).where(eq(planSummary.id, LATEST_ROW_ID));
+  return row?.nextReminder ?? null;
 }
 
 /** The open documents with a reminder that came due since the app was last open. */

@@ -1,4 +1,4 @@
-import { and, eq, exists, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Timestamp } from '../../domain/dates';
 import type { ReminderChanges, StoredReminder } from '../../domain/reminders/planReminderChanges';
@@ -29,16 +29,15 @@ export async function listScheduledReminders(session: Session): Promise<StoredRe
   return result?.rows ?? [];
 }
 
-/** The rows of open documents that a wrong clock marked as `fired` before their time. */
+/** The rows of open documents that were fired or seen in the future, under a wrong clock. */
 export function listPrematureIds(session: Session, now: Timestamp): Promise<string[]> {
-  return listIds(
-    session,
-    and(
-      eq(reminders.state, 'fired'),
-      gt(reminders.fireAt, now),
-      hasDocument(eq(documents.isOpen, true)),
-    ),
+  const isFired = eq(reminders.state, 'fired');
+  // With `isFired` in both terms, each has an index.
+  const isPremature = or(
+    and(isFired, gt(reminders.fireAt, now)),
+    and(isFired, gt(reminders.seenAt, now)),
   );
+  return listIds(session, and(isPremature, hasDocument(eq(documents.isOpen, true))));
 }
 
 export async function markScheduled(session: Session, ids: readonly string[]): Promise<void> {
@@ -124,5 +123,6 @@ export async function applyReminderChanges(
 ): Promise<void> {
   await upsertReminders(session, changes.scheduled.concat(changes.backfilled));
   await markFired(session, changes.firedIds, now);
+  await markSeen(session, changes.seenIds, now);
   await cancelReminders(session, changes.obsoleteIds);
 }

@@ -1,6 +1,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { TargetKind } from '../../domain/documentStatus';
+import type { NextReminder } from '../../domain/reminders/planSummary';
 import type { ReminderPurpose, ReminderState } from '../../domain/reminders/reminder';
 import { documents } from './documents';
 
@@ -45,9 +46,9 @@ export const notificationSubmissions = sqliteTable('notification_submissions', {
   contentKey: text(),
 });
 
-/** Holds one row, which describes the latest plan. */
+/** One row for the latest plan, and one for the last plan before the date moved backwards. */
 export const planSummary = sqliteTable('plan_summary', {
   id: integer().primaryKey(),
   reconciledDate: text().notNull(),
-  nextReminder: text({ mode: 'json' }).$type<{ fireAt: string; title: string }>(),
+  nextReminder: text({ mode: 'json' }).$type<NextReminder>(),
 });

@@ -1,6 +1,6 @@
-import type { IsoDate } from '../dates';
 import type { Occurrence } from './occurrences';
 import type { PlanInput, PlannedNotification } from './planNotifications';
+import type { PlanSummary } from './planSummary';
 import type { Reminder } from './reminder';
 import { includesOccurrence } from './submissions';
 
@@ -12,14 +12,16 @@ export interface ReminderChanges {
   /** Rows for a period that began, and reminded, while the app was closed. */
   backfilled: Reminder[];
   firedIds: string[];
+  /** Backfilled rows that had fired before a wrong clock removed their period. */
+  seenIds: string[];
   obsoleteIds: string[];
 }
 
 interface ChangesInput extends Pick<PlanInput, 'currentOccurrences' | 'submissions' | 'timing'> {
   notifications: readonly PlannedNotification[];
   scheduledReminders: readonly StoredReminder[];
-  /** The day of the previous run. */
-  reconciledDate: IsoDate;
+  /** Of the previous run. */
+  summary: PlanSummary;
 }
 
 type Delivery = Pick<Reminder, 'fireAt' | 'notificationId'>;
@@ -39,12 +41,29 @@ function createReminder(
   return { id, documentId, kind, purpose, targetDate, offsetDays, ...delivery, state };
 }
 
+function hasFiredBeforeRewind(
+  { fireDate }: Occurrence,
+  { summary, timing }: ChangesInput,
+): boolean {
+  const { dateBeforeRewind } = summary;
+  // A `dateBeforeRewind` after today was itself the wrong date.
+  return (
+    dateBeforeRewind !== null && fireDate <= dateBeforeRewind && dateBeforeRewind <= timing.today
+  );
+}
+
 /** The difference between the `scheduled` rows and the reminders that are still ahead. */
 export function planReminderChanges(input: ChangesInput): ReminderChanges {
-  const { currentOccurrences, submissions, timing, reconciledDate } = input;
+  const { currentOccurrences, submissions, timing, summary } = input;
   const notificationsByDate = new Map(input.notifications.map((entry) => [entry.fireDate, entry]));
   const unmatchedRows = new Map(input.scheduledReminders.map((row) => [row.id, row]));
-  const changes: ReminderChanges = { scheduled: [], backfilled: [], firedIds: [], obsoleteIds: [] };
+  const changes: ReminderChanges = {
+    scheduled: [],
+    backfilled: [],
+    firedIds: [],
+    seenIds: [],
+    obsoleteIds: [],
+  };
 
   function findFutureDelivery(occurrence: Occurrence): Delivery | null {
     const { fireDate, deadline } = occurrence;
@@ -70,12 +89,16 @@ export function planReminderChanges(input: ChangesInput): ReminderChanges {
       changes.scheduled.push(createReminder(occurrence, delivery, 'scheduled'));
     } else if (row) {
       changes.firedIds.push(id);
-    } else if (occurrence.fireDate > reconciledDate && occurrence.fireDate <= timing.today) {
+    } else if (
+      occurrence.fireDate > summary.reconciledDate &&
+      occurrence.fireDate <= timing.today
+    ) {
       const fireAt = timing.getFireAt(occurrence.fireDate);
       changes.backfilled.push(
         createReminder(occurrence, { fireAt, notificationId: null }, 'fired'),
       );
       changes.firedIds.push(id);
+      if (hasFiredBeforeRewind(occurrence, input)) changes.seenIds.push(id);
     }
   }
 

@@ -34,5 +34,7 @@ export function calculateFireAt(
   notifyTime: TimeOfDay,
   zone: Zone,
 ): DateTime {
-  return createLocalDateTime(addDays(targetDate, -offsetDays), notifyTime, zone);
+  const fireAt = createLocalDateTime(addDays(targetDate, -offsetDays), notifyTime, zone);
+  // Of a time that DST repeats, luxon picks the one with today's UTC offset. This takes the first.
+  return fireAt.getPossibleOffsets()[0] ?? fireAt;
 }

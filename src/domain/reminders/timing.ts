@@ -2,13 +2,13 @@ import type { DateTime } from 'luxon';
 
 import {
   addDays,
-  createLocalDateTime,
   toIsoDate,
   toTimestamp,
   type IsoDate,
   type TimeOfDay,
   type Timestamp,
 } from '../dates';
+import { calculateFireAt } from './reminder';
 
 /** UTC offsets span 26 hours, so travel changes the local date by at most this many days. */
 export const MAX_ZONE_SHIFT_DAYS = 2;
@@ -40,7 +40,7 @@ export function createTiming(now: DateTime, notifyTime: TimeOfDay): Timing {
     getFireAt(fireDate) {
       const key = `${fireDate} ${notifyTime} ${zoneName}`;
       const fireAt =
-        fireAtCache.get(key) ?? toTimestamp(createLocalDateTime(fireDate, notifyTime, now.zone));
+        fireAtCache.get(key) ?? toTimestamp(calculateFireAt(fireDate, 0, notifyTime, now.zone));
       fireAtCache.set(key, fireAt);
       return fireAt;
     },
