@@ -3,7 +3,7 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 import type { TestServices } from '../fakes/createTestServices';
 
 /** `failure` rejects one operation. After a `termination`, no operation settles any more. */
-export type FaultKind = 'failure' | 'termination';
+type FaultKind = 'failure' | 'termination';
 
 export interface Fault {
   kind: FaultKind;

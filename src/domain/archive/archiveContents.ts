@@ -10,7 +10,7 @@ export interface ArchivedAttachment extends Omit<Attachment, 'pageCount'> {
   sha256: string | null;
 }
 
-export type ArchivedSettings = Partial<PortableSettings> & { defaultOffsets: DefaultOffsets };
+type ArchivedSettings = Partial<PortableSettings> & { defaultOffsets: DefaultOffsets };
 
 /** The domain values of data.json. */
 export interface ArchiveContents {

@@ -1,6 +1,7 @@
 import { difference } from 'es-toolkit/array/difference';
 
 import type { BillSeries } from '../billSeries';
+import { excludePeriods } from '../billSeriesChanges';
 import type { ArchiveContents } from './archiveContents';
 import { isNewerVersion, toDocumentVersion, type DocumentVersion } from './documentVersion';
 
@@ -13,11 +14,6 @@ export interface SeriesMerge {
   local: BillSeries | undefined;
   merged: BillSeries;
   isArchiveNewer: boolean;
-}
-
-function excludePeriods(series: BillSeries, periodIndexes: readonly number[]): BillSeries {
-  const addedIndexes = difference(periodIndexes, series.deletedPeriodIndexes);
-  return { ...series, deletedPeriodIndexes: [...series.deletedPeriodIndexes, ...addedIndexes] };
 }
 
 /** The newer series, without the periods that were deleted from either. */
