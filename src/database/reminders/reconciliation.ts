@@ -45,7 +45,7 @@ export async function readSnapshot(session: Session, today: IsoDate): Promise<Sn
     snoozes,
     scheduledReminders: await listScheduledReminders(session),
     submissions: await listSubmissions(session),
-    summary: await getPlanSummary(session),
+    summary: await getPlanSummary(session, today),
   };
 }
 

@@ -26,6 +26,10 @@ interface ChangesInput extends Pick<PlanInput, 'currentOccurrences' | 'submissio
 
 type Delivery = Pick<Reminder, 'fireAt' | 'notificationId'>;
 
+function isSameDelivery(first: Delivery, second: Delivery): boolean {
+  return first.fireAt === second.fireAt && first.notificationId === second.notificationId;
+}
+
 function getReminderId({ deadline, purpose, offsetDays }: Occurrence): string {
   return `${deadline.documentId}:${deadline.kind}:${deadline.targetDate}:${purpose}:${offsetDays}`;
 }
@@ -70,33 +74,30 @@ export function planReminderChanges(input: ChangesInput): ReminderChanges {
     if (fireDate < timing.earliestFireDate) return null;
     if (submissions.delivered.some((entry) => includesOccurrence(entry, occurrence))) return null;
     const notification = notificationsByDate.get(fireDate);
-    const delivery = notification?.deadlines.some(
-      (entry) => entry.documentId === deadline.documentId,
-    )
+    const isPlanned =
+      notification &&
+      notification.deadlines.some(({ documentId }) => documentId === deadline.documentId);
+    const delivery = isPlanned
       ? { fireAt: notification.fireAt, notificationId: notification.id }
       : { fireAt: timing.getFireAt(fireDate), notificationId: null };
     return delivery.fireAt > timing.now ? delivery : null;
   }
 
   for (const occurrence of currentOccurrences) {
+    const { fireDate } = occurrence;
     const id = getReminderId(occurrence);
     const row = unmatchedRows.get(id);
     unmatchedRows.delete(id);
     const delivery = findFutureDelivery(occurrence);
     if (delivery) {
-      if (row?.fireAt === delivery.fireAt && row.notificationId === delivery.notificationId)
-        continue;
-      changes.scheduled.push(createReminder(occurrence, delivery, 'scheduled'));
+      if (!row || !isSameDelivery(row, delivery)) {
+        changes.scheduled.push(createReminder(occurrence, delivery, 'scheduled'));
+      }
     } else if (row) {
       changes.firedIds.push(id);
-    } else if (
-      occurrence.fireDate > summary.reconciledDate &&
-      occurrence.fireDate <= timing.today
-    ) {
-      const fireAt = timing.getFireAt(occurrence.fireDate);
-      changes.backfilled.push(
-        createReminder(occurrence, { fireAt, notificationId: null }, 'fired'),
-      );
+    } else if (fireDate > summary.reconciledDate && fireDate <= timing.today) {
+      const pastDelivery = { fireAt: timing.getFireAt(fireDate), notificationId: null };
+      changes.backfilled.push(createReminder(occurrence, pastDelivery, 'fired'));
       changes.firedIds.push(id);
       if (hasFiredBeforeRewind(occurrence, input)) changes.seenIds.push(id);
     }
