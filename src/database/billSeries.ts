@@ -1,4 +1,4 @@
-import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gt, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { omit } from 'es-toolkit/object/omit';
 
 import type { BillSeries, StoredPeriod } from '../domain/billSeries';
@@ -8,7 +8,7 @@ import type { Session } from './openDatabase';
 import { billDetails, billSeries } from './schema/details';
 import { documents } from './schema/documents';
 
-const seriesColumns = omit(getTableColumns(billSeries), ['refreshedDate']);
+const seriesColumns = omit(getTableColumns(billSeries), ['refreshedDate', 'nextRefreshDate']);
 
 export function listSeries(session: Session, condition?: SQL): Promise<BillSeries[]> {
   return session.select(seriesColumns).from(billSeries).where(condition);
@@ -19,11 +19,11 @@ export async function findSeries(session: Session, id: string): Promise<BillSeri
   return series ?? null;
 }
 
-/** The series that changed, or whose periods were generated for another day and can differ today. */
+/** The series that changed, or whose periods are not right on `today`, whichever way the clock moved. */
 export function listStaleSeries(session: Session, today: IsoDate): Promise<BillSeries[]> {
-  const { refreshedDate, endDate } = billSeries;
-  const hasEnded = sql`${endDate} < min(${refreshedDate}, ${today})`;
-  return listSeries(session, sql`${refreshedDate} is not ${today} and (${hasEnded}) is not true`);
+  const { refreshedDate, nextRefreshDate } = billSeries;
+  const isStale = or(isNull(refreshedDate), gt(refreshedDate, today), lte(nextRefreshDate, today));
+  return listSeries(session, isStale);
 }
 
 /** Inserts or replaces series, and marks them as stale. */
@@ -35,9 +35,9 @@ export function writeSeries(session: Session, seriesList: readonly BillSeries[])
 export async function markSeriesRefreshed(
   session: Session,
   id: string,
-  today: IsoDate,
+  dates: { refreshedDate: IsoDate; nextRefreshDate: IsoDate | null },
 ): Promise<void> {
-  await session.update(billSeries).set({ refreshedDate: today }).where(eq(billSeries.id, id));
+  await session.update(billSeries).set(dates).where(eq(billSeries.id, id));
 }
 
 /** The remaining periods become ordinary bills. */

@@ -6,7 +6,7 @@ import { migrateDatabase } from './migrateDatabase';
 import { runInTransaction } from './runInTransaction';
 
 /** The first parameter of every query function. Valid only inside the callback that received it. */
-export type Session = SqliteRemoteDatabase;
+export type Session = SqliteRemoteDatabase & Pick<SqlConnection, 'executeStatement'>;
 
 /**
  * `sqlite-proxy` isolates nothing: a statement that runs during another caller's transaction joins
@@ -23,12 +23,18 @@ export interface Database {
   close(): Promise<void>;
 }
 
+function createSession(connection: SqlConnection): Session {
+  const executeStatement = connection.executeStatement.bind(connection);
+  const queryBuilder = drizzle(async (sql, parameters: SqlValue[]) => ({
+    rows: await executeStatement(sql, parameters),
+  }));
+  return Object.assign(queryBuilder, { executeStatement });
+}
+
 function createDatabase(connection: SqlConnection, isNew: boolean): Database {
   const mutex = new Mutex();
   const commitListeners = new Set<() => void>();
-  const session = drizzle(async (sql, parameters: SqlValue[]) => ({
-    rows: await connection.executeStatement(sql, parameters),
-  }));
+  const session = createSession(connection);
 
   return {
     isNew,

@@ -67,6 +67,12 @@ export function* generatePeriods(
   }
 }
 
+/** A period appears this many days before it is due, for the summary and its first reminder. */
+function getLeadDayCount(series: BillSeries): number {
+  const offsets = selectRepeatingOffsets(series.reminderOffsets, series.intervalMonths);
+  return Math.max(SUMMARY_DAY_COUNT, ...offsets);
+}
+
 /**
  * The generated periods that exist on `today`: all that are due, in the summary or about to remind,
  * and at least one that is still ahead.
@@ -76,8 +82,7 @@ export function listExpectedPeriods(
   storedPeriods: readonly StoredPeriod[],
   today: IsoDate,
 ): ScheduledPeriod[] {
-  const offsets = selectRepeatingOffsets(series.reminderOffsets, series.intervalMonths);
-  const horizon = addDays(today, Math.max(SUMMARY_DAY_COUNT, ...offsets));
+  const horizon = addDays(today, getLeadDayCount(series));
   const fixedPeriods = storedPeriods.filter((period) => !isManagedPeriod(series, period));
   const fixedIndexes = new Set(fixedPeriods.map(({ periodIndex }) => periodIndex));
   let hasPeriodAhead = fixedPeriods.some(
@@ -94,6 +99,23 @@ export function listExpectedPeriods(
     hasPeriodAhead ||= period.dueDate > today;
   }
   return expectedPeriods;
+}
+
+/** The first day after `today` on which `listExpectedPeriods` can change. */
+export function getNextGenerationDate(
+  series: BillSeries,
+  storedPeriods: readonly StoredPeriod[],
+  today: IsoDate,
+): IsoDate | null {
+  const leadDayCount = getLeadDayCount(series);
+  const changeDates = [series.trackedSince, ...storedPeriods.map(({ dueDate }) => dueDate)];
+  for (const { dueDate } of generatePeriods(series, series.templateIndex)) {
+    if (dueDate <= today) continue;
+    const appearanceDate = addDays(dueDate, -leadDayCount);
+    changeDates.push(appearanceDate, dueDate);
+    if (appearanceDate > today) break;
+  }
+  return changeDates.filter((date) => date > today).sort()[0] ?? null;
 }
 
 /** True for a period that the series may rewrite or remove. */

@@ -28,6 +28,10 @@ test.each([IBAN, QR_IBAN, 'LI21088100002324013AA', GERMAN_IBAN])('accepts the IB
   expect(isValidIban(iban)).toBe(true);
 });
 
+test('ignores national check digits', () => {
+  expect(isValidIban('BE41539007547035')).toBe(true);
+});
+
 test.each([
   ['a wrong checksum', 'CH9400762011623852957'],
   ['too few characters', 'CH001234'],

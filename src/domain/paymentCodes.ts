@@ -1,4 +1,4 @@
-import { isQRIBAN, isValidIBAN } from 'ibantools';
+import { isQRIBAN, validateIBAN, ValidationErrorsIBAN } from 'ibantools';
 
 export const REFERENCE_TYPES = ['QRR', 'SCOR', 'NON'] as const;
 export type ReferenceType = (typeof REFERENCE_TYPES)[number];
@@ -18,7 +18,10 @@ export function normalizeIban(text: string): string {
 
 /** Checks the country's length and format, and mod 97. `iban` is normalized. */
 export function isValidIban(iban: string): boolean {
-  return isValidIBAN(iban);
+  // National check digits do not count: a rule that the library has wrong would block Save.
+  return validateIBAN(iban).errorCodes.every(
+    (code) => code === ValidationErrorsIBAN.WrongAccountBankBranchChecksum,
+  );
 }
 
 /** A QR-IBAN has an institution id from 30000 to 31999 and requires a QR reference. */

@@ -9,6 +9,7 @@ import type { Session } from '../../database/openDatabase';
 import { deleteDocuments, writeDocuments } from '../../database/writeDocuments';
 import {
   createPeriodBill,
+  getNextGenerationDate,
   getPeriodId,
   listExpectedPeriods,
   listObsoletePeriods,
@@ -65,8 +66,9 @@ export async function refreshSeriesPeriods(
   await writePeriods(session, series, newPeriods, today);
 
   const periodCount = storedPeriods.length - obsoleteIds.length + newPeriods.length;
-  if (periodCount === 0) await deleteSeries(session, series.id);
-  else await markSeriesRefreshed(session, series.id, today);
+  if (periodCount === 0) return deleteSeries(session, series.id);
+  const nextRefreshDate = getNextGenerationDate(series, storedPeriods, today);
+  await markSeriesRefreshed(session, series.id, { refreshedDate: today, nextRefreshDate });
 }
 
 /** Writes a changed series, and applies its values to the periods that the user has not changed. */

@@ -1,12 +1,10 @@
-import { and, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { IsoDate } from '../../domain/dates';
 import type { DocumentType } from '../../domain/document';
 import type { DocumentSummary, FolderStatistics } from '../../domain/listEntries';
 import type { Session } from '../openDatabase';
-import { billDetails } from '../schema/details';
 import { documents } from '../schema/documents';
-import { containsTerm } from './search';
 import { listSummaries, PAGE_SIZE } from './summaries';
 
 const RECENT_DOCUMENT_COUNT = 3;
@@ -42,9 +40,7 @@ export async function listFolderPage(
 ): Promise<DocumentSummary[]> {
   const isMatch = and(
     eq(documents.type, type),
-    ...terms.map((term) =>
-      or(containsTerm(documents.searchTitle, term), containsTerm(documents.searchIssuer, term)),
-    ),
+    ...terms.map((term) => sql`instr(searchTitle || char(10) || searchIssuer, ${term}) > 0`),
   );
   const isOpenMatch = and(isMatch, eq(documents.isOpen, true));
   const openRows = await listSummaries(session, {
@@ -67,7 +63,7 @@ export async function listFolderPage(
 /** Leaves out the later periods of recurring bills, which the user did not add. */
 export function listRecentDocuments(session: Session): Promise<DocumentSummary[]> {
   return listSummaries(session, {
-    where: sql`coalesce(${billDetails.periodIndex}, 0) = 0`,
+    where: sql`coalesce(periodIndex, 0) = 0`,
     orderBy: [desc(documents.createdAt)],
     limit: RECENT_DOCUMENT_COUNT,
   });

@@ -57,7 +57,10 @@ export async function listHistoryPage(
 ): Promise<HistoryEntry[]> {
   const rows = await listHistoryRows(session, type, offset);
   const documentIds = rows.map(([, , documentId]) => documentId);
-  const summaries = await listSummaries(session, { where: isOneOf(documents.id, documentIds) });
+  const summaries = await listSummaries(session, {
+    where: isOneOf(documents.id, documentIds),
+    orderBy: [documents.id],
+  });
   const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
 
   return rows.flatMap(([date, sortKey, documentId, outcome, missedCount]) => {

@@ -1,55 +1,51 @@
-import { and, desc, eq, exists, or, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, desc, sql, type SQL } from 'drizzle-orm';
 
-import type { DocumentSummary, SearchResult } from '../../domain/listEntries';
-import { extractExcerpt, normalizeSearchText } from '../../domain/search';
+import type { SearchResult } from '../../domain/listEntries';
+import { extractExcerpt } from '../../domain/search';
 import { isOneOf } from '../bulkStatements';
 import type { Session } from '../openDatabase';
-import { billDetails, contractDetails } from '../schema/details';
-import { documents, ocrResults } from '../schema/documents';
+import { documents } from '../schema/documents';
 import { listSummaries } from './summaries';
 
+type TextRow = [
+  id: string,
+  normalizedVisibleText: string,
+  hiddenFields: string,
+  pageText: string,
+  normalizedPageText: string,
+];
+
 /** Unlike `LIKE`, `instr` has no wildcards, so every character of `term` is text. */
-export function containsTerm(column: SQLiteColumn, term: string): SQL {
-  return sql`instr(${column}, ${term}) > 0`;
+function matchesTerm(term: string): SQL {
+  return sql`(instr(documents.searchText, ${term}) > 0 or exists (
+    select 1 from ocr_results
+    where ocr_results.documentId = documents.id and instr(ocr_results.searchText, ${term}) > 0))`;
 }
 
-function matchesTerm(session: Session, term: string): SQL | undefined {
-  const matchingText = session
-    .select({ documentId: ocrResults.documentId })
-    .from(ocrResults)
-    .where(and(eq(ocrResults.documentId, documents.id), containsTerm(ocrResults.searchText, term)));
-  return or(containsTerm(documents.searchText, term), exists(matchingText));
-}
-
-/** The searchable text that a list row does not show, by document id. */
-async function loadHiddenTexts(session: Session, ids: string[]): Promise<Map<string, string>> {
-  const rows = await session
-    .select({
-      id: documents.id,
-      notes: documents.notes,
-      creditorName: billDetails.creditorName,
-      reference: billDetails.reference,
-      iban: billDetails.iban,
-      contractNumber: contractDetails.contractNumber,
-      text: ocrResults.text,
-    })
-    .from(documents)
-    .leftJoin(billDetails, eq(billDetails.documentId, documents.id))
-    .leftJoin(contractDetails, eq(contractDetails.documentId, documents.id))
-    .leftJoin(ocrResults, eq(ocrResults.documentId, documents.id))
-    .where(isOneOf(documents.id, ids));
-  return new Map(rows.map(({ id, ...fields }) => [id, Object.values(fields).join('\n')]));
-}
-
-function findExcerpt(
-  document: DocumentSummary,
-  hiddenText: string,
+/** The text around the first term that a list row does not show, by document id. */
+async function loadExcerpts(
+  session: Session,
+  ids: readonly string[],
   terms: readonly string[],
-): string | null {
-  const visibleText = normalizeSearchText([document.title, document.issuer].join('\n'));
-  const hiddenTerm = terms.find((term) => !visibleText.includes(term));
-  return hiddenTerm === undefined ? null : extractExcerpt(hiddenText, hiddenTerm);
+): Promise<Map<string, string | null>> {
+  const rows = await session.values<TextRow>(sql`
+    select id, searchTitle || char(10) || searchIssuer,
+      concat_ws(char(10), notes, creditorName, reference, iban, contractNumber),
+      coalesce(ocr.text, ''), coalesce(ocr.searchText, '')
+    from documents
+    left join bill_details bill on bill.documentId = id
+    left join contract_details contract on contract.documentId = id
+    left join ocr_results ocr on ocr.documentId = id
+    where ${isOneOf(documents.id, ids)}`);
+
+  const excerpts = new Map<string, string | null>();
+  for (const [id, normalizedVisibleText, hiddenFields, pageText, normalizedPageText] of rows) {
+    const term = terms.find((candidate) => !normalizedVisibleText.includes(candidate));
+    if (term === undefined) continue;
+    const fieldExcerpt = extractExcerpt(hiddenFields, term);
+    excerpts.set(id, fieldExcerpt ?? extractExcerpt(pageText, term, normalizedPageText));
+  }
+  return excerpts;
 }
 
 /** The documents that contain all `terms` in their fields or recognized text, newest first. */
@@ -60,16 +56,11 @@ export async function listSearchPage(
 ): Promise<SearchResult[]> {
   if (terms.length === 0) return [];
   const matches = await listSummaries(session, {
-    where: and(...terms.map((term) => matchesTerm(session, term))),
+    where: and(...terms.map(matchesTerm)),
     orderBy: [desc(documents.createdAt)],
     offset,
   });
-  const hiddenTexts = await loadHiddenTexts(
-    session,
-    matches.map(({ id }) => id),
-  );
-  return matches.map((document) => ({
-    document,
-    excerpt: findExcerpt(document, hiddenTexts.get(document.id) ?? '', terms),
-  }));
+  const ids = matches.map(({ id }) => id);
+  const excerpts = await loadExcerpts(session, ids, terms);
+  return matches.map((document) => ({ document, excerpt: excerpts.get(document.id) ?? null }));
 }

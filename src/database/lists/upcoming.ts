@@ -1,9 +1,10 @@
-import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
+import type { IsoDate } from '../../domain/dates';
 import type { DocumentSummary } from '../../domain/listEntries';
+import type { Currency, MinorUnits } from '../../domain/money';
 import type { DailyBillTotal } from '../../domain/upcoming';
 import type { Session } from '../openDatabase';
-import { billDetails } from '../schema/details';
 import { documents } from '../schema/documents';
 import { listSummaries } from './summaries';
 
@@ -15,17 +16,17 @@ export function listUpcomingPage(session: Session, offset: number): Promise<Docu
   });
 }
 
-export function listOpenBillTotals(session: Session): Promise<DailyBillTotal[]> {
-  return session
-    .select({
-      dueDate: billDetails.dueDate,
-      currency: billDetails.currency,
-      amount: sql<number | null>`sum(${billDetails.amount})`,
-      billCount: count(),
-      withoutAmountCount: sql<number>`sum(${billDetails.amount} is null)`,
-    })
-    .from(documents)
-    .innerJoin(billDetails, eq(billDetails.documentId, documents.id))
-    .where(and(eq(documents.type, 'bill'), eq(documents.isOpen, true)))
-    .groupBy(billDetails.dueDate, billDetails.currency);
+export async function listOpenBillTotals(session: Session): Promise<DailyBillTotal[]> {
+  const rows = await session.values<[IsoDate, Currency, MinorUnits | null, number, number]>(sql`
+    select dueDate, currency, sum(amount), count(*), sum(amount is null)
+    from documents join bill_details on documentId = id
+    where type = 'bill' and isOpen = 1
+    group by dueDate, currency`);
+  return rows.map(([dueDate, currency, amount, billCount, withoutAmountCount]) => ({
+    dueDate,
+    currency,
+    amount,
+    billCount,
+    withoutAmountCount,
+  }));
 }

@@ -45,7 +45,8 @@ CREATE TABLE `bill_series` (
 	`deletedPeriodIndexes` text NOT NULL,
 	`createdAt` text NOT NULL,
 	`updatedAt` text NOT NULL,
-	`refreshedDate` text
+	`refreshedDate` text,
+	`nextRefreshDate` text
 );
 --> statement-breakpoint
 CREATE TABLE `contract_details` (
@@ -109,6 +110,7 @@ CREATE TABLE `deadline_events` (
 );
 --> statement-breakpoint
 CREATE INDEX `deadline_events_history` ON `deadline_events` (`eventDate`);--> statement-breakpoint
+CREATE INDEX `deadline_events_outcome` ON `deadline_events` (`documentId`,`outcome`,`deadlineDate`);--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,

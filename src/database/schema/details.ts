@@ -41,8 +41,9 @@ export const billSeries = sqliteTable('bill_series', {
   deletedPeriodIndexes: text({ mode: 'json' }).$type<number[]>().notNull(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
-  /** The day for which the periods were last generated. */
+  /** The stored periods are right from `refreshedDate` until the day before `nextRefreshDate`. */
   refreshedDate: text(),
+  nextRefreshDate: text(),
 });
 
 export const billDetails = sqliteTable(

@@ -99,5 +99,6 @@ export const deadlineEvents = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.documentId, table.deadlineDate] }),
     index('deadline_events_history').on(table.eventDate),
+    index('deadline_events_outcome').on(table.documentId, table.outcome, table.deadlineDate),
   ],
 );
