@@ -14,6 +14,8 @@ module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  // Reading a global in Jest's sandbox is slow, and React and Drizzle read these in hot paths.
+  sandboxInjectedGlobals: ['Array', 'Object', 'Symbol'],
   setupFiles: ['<rootDir>/test/setup/nativeLibraries.js', '<rootDir>/test/setup/hermes.js'],
   testTimeout: 120_000,
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
