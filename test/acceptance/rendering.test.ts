@@ -14,12 +14,15 @@ import {
   openTab,
   pressButton,
   renderApp,
+  scrollList,
   searchDocuments,
   typeText,
 } from './support';
 
 const DOCUMENT_COUNT = 10_000;
-const MAX_MOUNTED_ROW_COUNT = 59;
+const MOUNTED_ROW_LIMIT = 60;
+/** FlashList's Jest setup gives every row this height. */
+const ROW_HEIGHT = 100;
 
 describe('with 10,000 documents', () => {
   let services;
@@ -31,7 +34,11 @@ describe('with 10,000 documents', () => {
     // An overdue bill is in Upcoming, in History and in its folder.
     const input = createBillInput({ dueDate: '2026-06-30', reminderOffsets: [] });
     const bill = await loadDocument(context, await saveInput(context, input));
-    const copies = range(1, DOCUMENT_COUNT).map((index) => ({ ...bill, id: `bill-${index}` }));
+    const copies = range(1, DOCUMENT_COUNT).map((index) => ({
+      ...bill,
+      id: `bill-${index}`,
+      title: `Electricity ${index}`,
+    }));
     await context.database.runTransaction((session) =>
       storeDocuments(session, copies, '2027-01-09'),
     );
@@ -55,7 +62,21 @@ describe('with 10,000 documents', () => {
     await openList();
 
     expect(listRows().length).toBeGreaterThan(0);
-    expect(listRows().length).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
+    expect(listRows().length).toBeLessThan(MOUNTED_ROW_LIMIT);
+  });
+
+  test('scrolling through 200 rows loads new ones, and still mounts fewer than 60', async () => {
+    await renderApp(services);
+    const shownRows = new Set(listRows());
+
+    for (const rowIndex of range(25, 201, 25)) {
+      await scrollList(rowIndex * ROW_HEIGHT);
+
+      const rows = listRows();
+      expect(rows.some((row) => !shownRows.has(row))).toBe(true);
+      expect(rows.length).toBeLessThan(MOUNTED_ROW_LIMIT);
+      rows.forEach((row) => shownRows.add(row));
+    }
   });
 });
 

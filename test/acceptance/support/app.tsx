@@ -37,8 +37,9 @@ export async function sendSystemEvent(emitEvent: () => unknown) {
 }
 
 /** Runs the app's timers. The clock service, which gives the date, does not move. */
-export function advanceTimers(milliseconds: number) {
-  return sendSystemEvent(() => jest.advanceTimersByTimeAsync(milliseconds));
+export async function advanceTimers(milliseconds: number) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+  await waitUntilIdle();
 }
 
 export async function renderApp(services: TestServices) {
@@ -67,7 +68,7 @@ export async function restartApp(services: TestServices) {
   await renderApp(services);
 }
 
-export function setAppState(services: TestServices, state: AppState) {
+function setAppState(services: TestServices, state: AppState) {
   return sendSystemEvent(() => services.appLifecycle.setAppState(state));
 }
 

@@ -4,7 +4,7 @@ import { sendSystemEvent } from './app';
 import { fillField, openTab, pressButton, selectRadio, typeText } from './interactions';
 import { listRows } from './queries';
 
-/** An empty Upcoming has its own button in place of the floating one. */
+/** An empty Upcoming has its own button instead of the floating one. */
 export function openCapture() {
   return pressButton(/^Add( a document)?$/);
 }

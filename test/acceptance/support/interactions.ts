@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { AccessibilityActionInfo } from 'react-native';
 import type { TestInstance } from 'test-renderer';
 
-import { sendSystemEvent, waitUntilIdle } from './app';
-import { getButton, getControl, getField, type ControlRole } from './queries';
+import { waitUntilIdle } from './app';
+import { getButton, getControl, getField, getListScrollView, type ControlRole } from './queries';
 
 async function pressControl(role: ControlRole, name: string | RegExp) {
   await fireEvent.press(getControl(role, name));
@@ -15,12 +15,13 @@ export function pressButton(name: string | RegExp) {
 }
 
 /** Both taps arrive before the app can render its reaction to the first. */
-export function pressButtonTwice(name: string) {
+export async function pressButtonTwice(name: string) {
   const button = getButton(name);
-  return sendSystemEvent(async () => {
+  await act(async () => {
     await fireEvent.press(button);
     await fireEvent.press(button);
   });
+  await waitUntilIdle();
 }
 
 export function openTab(name: string) {
@@ -84,4 +85,10 @@ export async function swipeRow(name: string | RegExp, actionLabel: string) {
   const action = actions.find(({ label }) => label === actionLabel);
   if (!action) throw new Error(`The row ${name} has no action with actionLabel ${actionLabel}`);
   await performAccessibilityAction(row, action.name);
+}
+
+/** Scrolls the list of documents to the offset `y`. */
+export async function scrollList(y: number) {
+  await fireEvent.scroll(getListScrollView(), { nativeEvent: { contentOffset: { x: 0, y } } });
+  await waitUntilIdle();
 }

@@ -89,10 +89,18 @@ function getTopOffset(element: TestInstance): number {
   return offsets.find((offset) => offset !== undefined) ?? 0;
 }
 
+function listRowElements() {
+  return screen.queryAllByRole('button').filter(({ props }) => props.accessibilityActions);
+}
+
+export function getListScrollView() {
+  const [firstRow] = listRowElements();
+  return listAncestors(firstRow).filter(({ type }) => type === 'RCTScrollView')[0];
+}
+
 /** The labels of the mounted document rows, from top to bottom. */
 export function listRows() {
-  const rows = screen.queryAllByRole('button').filter(({ props }) => props.accessibilityActions);
-  return sortBy(rows, [getTopOffset]).map(readLabel);
+  return sortBy(listRowElements(), [getTopOffset]).map(readLabel);
 }
 
 export function listRowTitles() {
