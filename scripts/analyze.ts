@@ -22,6 +22,8 @@ function formatResult({ type, slips, suggestions }: AnalysisResult): string {
   });
 }
 
-for (const line of readFileSync(STANDARD_INPUT, 'utf8').split('\n').filter(Boolean)) {
-  console.log(formatResult(analyzeDocument(JSON.parse(line) as AnalysisInput)));
-}
+const lines = readFileSync(STANDARD_INPUT, 'utf8').split('\n').filter(Boolean);
+const results = lines.map((line) =>
+  formatResult(analyzeDocument(JSON.parse(line) as AnalysisInput)),
+);
+process.stdout.write(results.map((result) => `${result}\n`).join(''));

@@ -27,7 +27,10 @@ export function findIndexFrom(spans: readonly Span[], offset: number): number {
 
 /** The spans that start inside `range`. `spans` is sorted by `start`. */
 export function selectWithin<Item extends Span>(spans: readonly Item[], range: Span): Item[] {
-  return spans.slice(findIndexFrom(spans, range.start), findIndexFrom(spans, range.end));
+  const startIndex = findIndexFrom(spans, range.start);
+  let endIndex = startIndex;
+  while ((spans[endIndex]?.start ?? range.end) < range.end) endIndex++;
+  return spans.slice(startIndex, endIndex);
 }
 
 /** The span that holds `offset`. `spans` is sorted by `start` and covers the text. */

@@ -2,16 +2,13 @@ import type { IsoDate } from '../domain/dates';
 import { detectReferenceType } from '../domain/paymentCodes';
 import type { Classification } from './fields/classifyDocument';
 import { extractAmount } from './fields/extractAmount';
-import {
-  extractMinimumTerm,
-  extractRenewal,
-  extractStartDate,
-} from './fields/extractContractTerms';
+import { extractMinimumTerm, extractStartDate } from './fields/extractContractTerms';
 import { extractDocumentDate } from './fields/extractDocumentDate';
 import { extractDueDate } from './fields/extractDueDate';
 import { extractExpiryDate } from './fields/extractExpiryDate';
 import { extractNotice } from './fields/extractNotice';
 import { extractIban, extractReference } from './fields/extractPaymentCodes';
+import { extractRenewal } from './fields/extractRenewal';
 import { extractTitle } from './fields/extractTitle';
 import { extractPurchaseDate, extractWarrantyMonths } from './fields/extractWarranty';
 import { findMainCurrency } from './fields/findMainCurrency';

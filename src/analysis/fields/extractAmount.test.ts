@@ -16,6 +16,11 @@ test.each([
     'Total                   216.20\nZu zahlen mit Skonto    211.90',
   ],
   ['the total in the main currency', 'Total CHF    216.20\nTotal EUR    231.00'],
+  [
+    'the total whose label names the main currency',
+    'Total CHF    216.20\nTotal in EUR ca    231.00',
+  ],
+  ['the balance rather than the cash', 'Balance    216.20\nCash       250.00\nChange      33.80'],
   ['an amount in a request', 'Merci de verser la somme de CHF 216.20.'],
   ['the sum of net and tax without labels', '200.00\n16.20\n216.20'],
   [

@@ -1,6 +1,8 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 
 import type { Currency } from '../../domain/money';
+import { selectWithin } from '../spans';
+import { getContextSpans } from '../text/labelCells';
 import type { AmountMention, ParsedText } from '../text/types';
 import { findMainCurrency } from './findMainCurrency';
 import { AMOUNT_RANK, rankAmountLabel } from './rankAmountLabel';
@@ -24,23 +26,24 @@ export function extractAmount(content: ParsedText): AmountMention | null {
     }))
     // A total without decimals that is below a line item has lost digits.
     .filter(({ value, hasDecimals }) => hasDecimals || value >= highestPrice);
-  const total =
-    findLabelledTotal(amounts, findMainCurrency(content)?.value) ?? findLargestTotal(amounts);
+  const total = findLabelledTotal(content, amounts) ?? findLargestTotal(amounts);
   const finalTotal = total && findAdjustedTotal(amounts, total);
   return finalTotal && finalTotal.value > 0 ? finalTotal : null;
 }
 
 /** The largest of the best-labelled amounts; the others are the totals of sections. */
-function findLabelledTotal(
-  amounts: RankedAmount[],
-  mainCurrency: Currency | undefined,
-): RankedAmount | undefined {
+function findLabelledTotal(content: ParsedText, amounts: RankedAmount[]): RankedAmount | undefined {
   const first = maxBy(amounts, ({ rank }) => rank);
   if (!first || first.rank < AMOUNT_RANK.total) return undefined;
   if (first.rank === AMOUNT_RANK.paymentPart) return first;
 
-  const getCurrency = (amount: RankedAmount): Currency | undefined =>
-    amount.currency?.value ?? mainCurrency;
+  const mainCurrency = findMainCurrency(content);
+  const getCurrency = (amount: RankedAmount): Currency | undefined => {
+    const [inLabel] = getContextSpans(content, amount).flatMap((span) =>
+      selectWithin(content.currencies, span),
+    );
+    return (amount.currency ?? inLabel ?? mainCurrency)?.value;
+  };
   const totals = amounts.filter(
     // Swiss receipts repeat the total in euros.
     (amount) => amount.rank === first.rank && getCurrency(amount) === getCurrency(first),
@@ -69,7 +72,9 @@ function findLargestTotal(amounts: RankedAmount[]): RankedAmount | undefined {
     const net = largest.value - tax;
     return tax > 0 && tax <= net * MAX_TAX_RATE && values.has(net);
   });
-  return isNetPlusTax ? largest : undefined;
+  // Line items add up by chance, and then further items follow.
+  const next = amounts[amounts.findLastIndex(({ value }) => value === largest.value) + 1];
+  return isNetPlusTax && next?.rank !== AMOUNT_RANK.unlabelled ? largest : undefined;
 }
 
 /** Follows sums such as "invoice total 100, dunning fee 20, total 120" to their end. */

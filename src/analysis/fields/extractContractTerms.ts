@@ -2,15 +2,18 @@ import type { IsoDate } from '../../domain/dates';
 import { MAX_TERM_MONTHS } from '../../domain/document';
 import { countWholeMonths } from '../calendarDate';
 import { createMention, findIndexFrom, type Mention, type Span } from '../spans';
-import { convertToMonths } from '../text/findDurations';
-import { isInContextOf } from '../text/labelCells';
-import { getTerms, isFollowedBy, isPrecededBy } from '../text/terms';
-import type { DateMention, DurationMention, DurationTopic, ParsedText } from '../text/types';
+import { getClause } from '../text/clauses';
+import { getContextSpans, isInContextOf } from '../text/labelCells';
+import type { TermConcept } from '../text/lexicon';
+import { isInRunningText } from '../text/sentences';
+import { hasTerm, isPrecededBy, selectTerms } from '../text/terms';
+import type { DateMention, ParsedText } from '../text/types';
 import type { Classification } from './classifyDocument';
 import { selectBest } from './selectBest';
+import { selectMonths } from './selectMonths';
 
-const NO_RENEWAL = 0;
-const UNTIL_CANCELLED = 1;
+const LENGTH_RANK = { named: 3, described: 2, implied: 1, none: 0 };
+const END_WORDS: TermConcept[] = ['termination', 'endDate'];
 
 export function extractStartDate(
   content: ParsedText,
@@ -35,10 +38,9 @@ export function extractMinimumTerm(
   );
   if (minimumTerm) return minimumTerm;
 
-  const lengths = selectMonths(content, 'length');
-  const length =
-    lengths.find((months) => isInContextOf(content, months, ['contractName'])) ??
-    (type === 'contract' ? lengths[0] : undefined);
+  const length = selectBest(selectMonths(content, 'length'), (months) =>
+    rankLength(content, months, type),
+  );
   if (length) return length;
 
   const endDate = type === 'contract' && startDate && findEndDate(content, startDate);
@@ -46,56 +48,27 @@ export function extractMinimumTerm(
   return monthCount && monthCount <= MAX_TERM_MONTHS ? createMention(monthCount, endDate) : null;
 }
 
-export function extractRenewal(
-  content: ParsedText,
-  minTermMonths: number | null,
-): Mention<number> | null {
-  // Warranties and time limits are extended too.
-  const renewal = selectMonths(content, 'renewal').find(
-    (months) =>
-      isInContextOf(content, months, ['contractName', 'termination']) ||
-      !isInContextOf(content, months, ['warranty', 'timeLimit']),
-  );
-  if (renewal) return renewal;
-
-  const isAboutRenewal = (term: Span): boolean => isInContextOf(content, term, ['renewal']);
-  const sameLength = getTerms(content, 'same')
-    .filter(
-      (term) => isFollowedBy(content, term, 'length') || isPrecededBy(content, term, 'length'),
-    )
-    .find(isAboutRenewal);
-  if (sameLength) return minTermMonths === null ? null : createMention(minTermMonths, sameLength);
-
-  const indefinite = getTerms(content, 'indefinite').find(isAboutRenewal);
-  if (indefinite) return createMention(UNTIL_CANCELLED, indefinite);
-
-  const noRenewal = getTerms(content, 'noRenewal').find(
-    (term) => !isInContextOf(content, term, ['condition', 'otherTopic']),
-  );
-  return noRenewal ? createMention(NO_RENEWAL, noRenewal) : null;
+/** How surely a length is that of the contract itself. */
+function rankLength(content: ParsedText, months: Span, type: Classification['type']): number {
+  if (hasSubject(content, months, 'contractName')) return LENGTH_RANK.named;
+  if (type !== 'warranty' && hasSubject(content, months, 'contractSubject'))
+    return LENGTH_RANK.described;
+  const isImplied =
+    !isInRunningText(content, months) || isInContextOf(content, months, ['renewal', 'startDate']);
+  return type === 'contract' && isImplied ? LENGTH_RANK.implied : LENGTH_RANK.none;
 }
 
-function selectMonths(content: ParsedText, topic: DurationTopic): Mention<number>[] {
-  return content.durations
-    .filter(({ value }) => value.unit === 'months' || topic !== 'length')
-    .filter((duration) => duration.topic === topic && !isTimeLimit(content, duration))
-    .map((duration) => createMention(convertToMonths(duration.value), duration))
-    .filter(({ value }) => Number.isInteger(value) && value <= MAX_TERM_MONTHS);
-}
-
-/** "Within a year", "at most a year" and "a year after termination" are not the length of a term. */
-function isTimeLimit(content: ParsedText, duration: DurationMention): boolean {
-  // "Frühestens nach 12 Monaten kündbar" is a minimum term all the same.
-  if (isPrecededBy(content, duration, 'minimumTerm')) return false;
-  if (isPrecededBy(content, duration, 'within') || isPrecededBy(content, duration, 'after')) {
-    return true;
-  }
-  if (duration.topic === 'renewal') return false;
-  const isAfterEnd =
-    isFollowedBy(content, duration, 'after') &&
-    (isFollowedBy(content, duration, 'termination', 3) ||
-      isFollowedBy(content, duration, 'endDate', 3));
-  return isAfterEnd || isPrecededBy(content, duration, 'atMost', 1);
+/** False for "for a year after the end of the contract", where the contract is not the subject. */
+function hasSubject(content: ParsedText, months: Span, concept: TermConcept): boolean {
+  return getContextSpans(content, months).some((span) =>
+    selectTerms(content, span, [concept]).some(
+      (term) =>
+        !END_WORDS.some(
+          (end) =>
+            hasTerm(content, getClause(content, term), end) && isPrecededBy(content, term, end, 2),
+        ),
+    ),
+  );
 }
 
 function findEndDate(content: ParsedText, startDate: DateMention): Mention<IsoDate> | undefined {

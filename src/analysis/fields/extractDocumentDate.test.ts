@@ -26,3 +26,11 @@ test.each([
 ])('ignores %s', (_, text) => {
   expect(suggestValues(text).docDate).toBeUndefined();
 });
+
+test('prefers the dateline to a bill that the letter cites', () => {
+  const { docDate } = suggestValues(`
+    Rechnung                Chur, 01.03.2027
+
+    Die Rechnung vom 04.01.2027 war leider fehlerhaft und wird hiermit ersetzt.`);
+  expect(docDate).toBe('2027-03-01');
+});

@@ -2,7 +2,7 @@ import type { IsoDate } from '../../domain/dates';
 import { findCellBelow } from '../layout/neighbors';
 import { selectWithin, sliceAfter, sliceBefore } from '../spans';
 import { getCell, getLeftLabelCells } from '../text/labelCells';
-import { getLeadingSpan } from '../text/sentences';
+import { getLeadingSpan, isInRunningText } from '../text/sentences';
 import { isPrecededBy, selectTerms } from '../text/terms';
 import type { DateMention, ParsedText } from '../text/types';
 import type { Classification } from './classifyDocument';
@@ -78,7 +78,12 @@ function rankUnlabelledDate(
   classification: Classification,
   date: DateMention,
 ): number {
-  if (isDateOfHeading(content, classification, date)) return RANK.inHeading;
+  if (isDateOfHeading(content, classification, date)) {
+    // A letter can cite an earlier document of its own kind.
+    const isCited =
+      isInRunningText(content, date) && getCell(content, date) !== classification.heading?.cell;
+    return isCited ? RANK.relatedLabel : RANK.inHeading;
+  }
   if (isDateline(content, date)) return RANK.dateline;
   if (isLineItemDate(content, date)) return RANK.none;
   // A till prints the time with the date, and so does a letter that makes an appointment.

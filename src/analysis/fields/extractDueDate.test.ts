@@ -21,6 +21,9 @@ test.each([
   ['2/10 Net 30', '2027-03-31'],
   ['Innert 10 Tagen nach Lieferung zu bezahlen.', '2027-03-11'],
   ['Bonifico 60 gg fine mese', '2027-05-31'],
+  ['À régler sous quinzaine', '2027-03-16'],
+  ['Der Rest ist nach 20 Tagen fällig.', '2027-03-21'],
+  ['Unless the quote says otherwise, 20 days from the invoice date.', '2027-03-21'],
   ['Payable à réception', '2027-03-01'],
 ])('counts "%s" from the document date', (text, expected) => {
   expect(suggestDueDate(text)).toBe(expected);
@@ -30,6 +33,7 @@ test.each([
   'Vielen Dank für Ihren Auftrag.',
   'Bei Zahlung innert 8 Tagen erhalten Sie 3% Skonto.',
   'Zahlungen sind bis 05.03.2027 berücksichtigt.',
+  'A fee is payable 10 days after the due date.',
   'Livraison sous 10 jours.',
   'Your refund will be paid within 10 days.',
 ])('suggests nothing for "%s"', (text) => {

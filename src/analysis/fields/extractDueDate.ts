@@ -3,14 +3,17 @@ import { partition } from 'es-toolkit/array/partition';
 
 import { addDays, addMonths, getMonthStart, type IsoDate, isDateInRange } from '../../domain/dates';
 import { createMention, type Mention, selectWithin, type Span } from '../spans';
-import { findHeaderCell, getLeftLabelCells, isInContextOf } from '../text/labelCells';
+import { MAX_PAYMENT_TERM } from '../text/keywords';
+import {
+  findHeaderCell,
+  getContextSpans,
+  getLeftLabelCells,
+  isInContextOf,
+} from '../text/labelCells';
 import { getLeadingSpan, getSentence, isInRunningText } from '../text/sentences';
 import { getTerms, hasTerm, isFollowedBy, isPrecededBy, selectTerms } from '../text/terms';
 import type { DateMention, DurationMention, ParsedText } from '../text/types';
 import type { Classification } from './classifyDocument';
-
-const MAX_TERM_DAYS = 180;
-const MAX_TERM_MONTHS = 3;
 
 /** A printed deadline, or else the end of the payment term counted from `docDate`. */
 export function extractDueDate(
@@ -53,8 +56,7 @@ export function selectNetDeadline(
   const sortedDeadlines = [...deadlines].sort((a, b) => a.start - b.start);
   for (const deadline of deadlines) {
     const sentence = getSentence(content, deadline);
-    const context = [sentence, ...getLeftLabelCells(content, deadline).slice(0, 1)];
-    const conditions = context.flatMap((span) =>
+    const conditions = getContextSpans(content, deadline).flatMap((span) =>
       selectTerms(content, span, ['discount', 'withoutDiscount']).map((term) => term.concept),
     );
     const hasDiscount = conditions.includes('discount');
@@ -84,7 +86,7 @@ function isRequestedPaymentDate(content: ParsedText, date: DateMention): boolean
 
 function isAboutPayment(content: ParsedText, span: Span): boolean {
   const sentence = getSentence(content, span);
-  const label = getLeftLabelCells(content, span)[0] ?? findHeaderCell(content, span);
+  const label = getLeftLabelCells(content, sentence)[0] ?? findHeaderCell(content, sentence);
   const hasOwnSubject = getLeadingSpan(content, span).start < span.start - 20;
   return (
     hasTerm(content, sentence, 'payment') ||
@@ -102,10 +104,15 @@ function calculateTermEnds(content: ParsedText, docDate: IsoDate): Mention<IsoDa
 
 function isPaymentTerm(content: ParsedText, duration: DurationMention): boolean {
   const { count, unit } = duration.value;
-  if (duration.topic !== 'payment' || isPrecededBy(content, duration, 'after')) return false;
-  if (hasTerm(content, getLeadingSpan(content, duration), 'refund')) return false;
-  if (unit === 'days') return count <= MAX_TERM_DAYS;
-  return count <= MAX_TERM_MONTHS && isPrecededBy(content, duration, 'within');
+  if (duration.topic !== 'payment' || count > MAX_PAYMENT_TERM[unit]) return false;
+  // "Due after 30 days" is a term, but "interest is payable after 30 days" is not.
+  const isDue =
+    isPrecededBy(content, duration, 'dueDate', 1) || isFollowedBy(content, duration, 'dueDate');
+  if (isPrecededBy(content, duration, 'after') && !isDue) return false;
+  const countsFromDueDate = isFollowedBy(content, duration, 'fromDueDate', 1);
+  if (countsFromDueDate || hasTerm(content, getLeadingSpan(content, duration), 'refund'))
+    return false;
+  return unit === 'days' || isPrecededBy(content, duration, 'within');
 }
 
 function calculateTermEnd(content: ParsedText, term: DurationMention, docDate: IsoDate): IsoDate {

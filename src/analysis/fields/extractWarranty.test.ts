@@ -3,6 +3,8 @@ import { suggestValues } from '../__fixtures__/pages';
 test.each([
   ['3 Jahre Vor-Ort-Garantie', 36],
   ['Cet appareil est garanti deux ans.', 24],
+  ['La garantie du fabricant est de quatre ans.', 48],
+  ['We repair any defect that you report within three years.', 36],
   ['Garanzia quinquennale', 60],
   ['90-day limited warranty', 3],
   ['Auf den Akku geben wir 6 Monate Garantie. Die Garantie beträgt sonst fünf Jahre.', 60],

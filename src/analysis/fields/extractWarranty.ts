@@ -10,7 +10,7 @@ import type { Classification } from './classifyDocument';
 import { isEndOfValidity } from './extractExpiryDate';
 import { selectBest } from './selectBest';
 
-const RANK = { main: 2, secondary: 1, none: 0 };
+const RANK = { main: 3, implied: 2, special: 1, none: 0 };
 const MIN_IMPLIED_MONTHS = 12;
 
 /** The labelled date of the purchase, or else the date of the receipt, bill or certificate. */
@@ -58,10 +58,11 @@ function rankWarrantyDuration(
   const isSpecial = hasTerm(content, getLeadingSpan(content, duration), 'specialWarranty');
   // "Within 30 days" is the time to report a defect.
   if (duration.topic === 'warranty' && !isPrecededBy(content, duration, 'within')) {
-    return isSpecial || duration.value.unit === 'days' ? RANK.secondary : RANK.main;
+    return isSpecial || duration.value.unit === 'days' ? RANK.special : RANK.main;
   }
   if (monthCount < MIN_IMPLIED_MONTHS || isPrecededBy(content, duration, 'after')) return RANK.none;
-  return impliesWarranty(content, duration, isWarrantyDocument) ? RANK.secondary : RANK.none;
+  if (!impliesWarranty(content, duration, isWarrantyDocument)) return RANK.none;
+  return isSpecial ? RANK.special : RANK.implied;
 }
 
 /** "The seller is liable for defects for two years", or "Duration: 2 years" on a certificate. */
@@ -72,9 +73,10 @@ function impliesWarranty(
 ): boolean {
   const { topic } = duration;
   if (topic === 'warranty') return true;
-  if (topic !== null && topic !== 'length' && topic !== 'minimumTerm') return false;
+  if (topic === 'renewal' || topic === 'notice') return false;
   const sentence = getSentence(content, duration);
   if (hasTerm(content, sentence, 'defect')) return true;
+  if (topic === 'other') return false;
   if (
     selectTerms(content, sentence, ['warranty', 'otherTopic']).some(
       ({ concept }) => concept === 'warranty',

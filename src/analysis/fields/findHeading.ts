@@ -55,7 +55,7 @@ export function findDocumentNames(content: ParsedText): Term[] {
 
 /** Prefers a large, early line that starts with the name of a document. */
 export function findHeading(content: ParsedText, names: Term[]): Heading | null {
-  const hasPaymentPart = content.termsByConcept.paymentPart !== undefined;
+  const hasPaymentPart = content.termsByConcept.has('paymentPart');
   const headings = names
     // The stub of a QR-bill is headed "Receipt".
     .filter((name) => !(hasPaymentPart && name.concept === 'receiptName'))

@@ -2,6 +2,7 @@ import { suggestValues } from '../__fixtures__/pages';
 
 test.each([
   ['Total Fr. 80.00', 'CHF'],
+  ['Totale    fr. 80.00', 'CHF'],
   ['Montants en euros\nTotal    80,00', 'EUR'],
   ['Total    £80.00', 'other'],
   ['Total    80.00\nwww.example.fr', undefined],

@@ -12,7 +12,7 @@ import {
 } from '../text/labelCells';
 import type { TermConcept } from '../text/lexicon';
 import { getLeadingSpan, getSentence } from '../text/sentences';
-import { hasTerm, selectTerms } from '../text/terms';
+import { hasTerm, isFollowedBy, selectTerms } from '../text/terms';
 import type { ParsedText } from '../text/types';
 
 /** How surely a label names the amount to pay. */
@@ -49,7 +49,9 @@ export function rankAmountLabel(content: ParsedText, amount: Span, previous?: Sp
   const leadingSpan = getLeadingSpan(content, amount, previous);
   if (hasLabelWords(content, leadingSpan)) {
     const rank = rankLabel(content, leadingSpan);
-    const isRequested = hasTerm(content, getSentence(content, amount), 'payment');
+    const isRequested =
+      hasTerm(content, getSentence(content, amount), 'payment') &&
+      !hasTerm(content, leadingSpan, 'atMost');
     // "Bitte überweisen Sie den Betrag von …".
     return rank === AMOUNT_RANK.possibleTotal && isRequested ? AMOUNT_RANK.total : rank;
   }
@@ -86,7 +88,12 @@ function rankLabel(content: ParsedText, { start, end }: Span): number {
     // "Tax payable" is the whole amount on a tax bill.
     return names.includes('amountDue') ? AMOUNT_RANK.possibleTotal : AMOUNT_RANK.excluded;
   }
-  if (!names.some((concept) => TOTAL_NAMES.includes(concept))) return AMOUNT_RANK.unlabelled;
+  if (!names.some((concept) => TOTAL_NAMES.includes(concept))) {
+    // The cash that was handed over is the total plus the change.
+    if (hasTerm(content, label, 'checkout')) return AMOUNT_RANK.excluded;
+    const includesTax = includingIndex > 0 && concepts.includes('tax');
+    return includesTax ? AMOUNT_RANK.possibleTotal : AMOUNT_RANK.unlabelled;
+  }
   if (names.includes('amountDue')) return AMOUNT_RANK.amountDue;
   if (isNet) return AMOUNT_RANK.netTotal;
   const isGross = concepts.includes('withTax') || concepts.includes('tax');
@@ -102,13 +109,14 @@ function rankHeader(content: ParsedText, amount: Span): number {
   if (!name) return AMOUNT_RANK.unlabelled;
   if (PART_NAMES.includes(name.concept)) return AMOUNT_RANK.excluded;
   if (isTopOfColumn(content, amount)) return AMOUNT_RANK.unlabelled;
-  if (name.concept === 'amountDue') return AMOUNT_RANK.amountDue;
+  if (name.concept === 'amountDue' || isFollowedBy(content, name, 'amountDue'))
+    return AMOUNT_RANK.amountDue;
   if (name.concept === 'grandTotal') return AMOUNT_RANK.total;
 
   const isBesideCurrency = [header, ...getLeftLabelCells(content, header).slice(0, 1)].some(
     (cell) => hasTerm(content, cell, 'currencyLabel'),
   );
-  const isPaymentPart = isBesideCurrency && content.termsByConcept.creditorHeading !== undefined;
+  const isPaymentPart = isBesideCurrency && content.termsByConcept.has('creditorHeading');
   return isPaymentPart ? AMOUNT_RANK.paymentPart : AMOUNT_RANK.possibleTotal;
 }
 

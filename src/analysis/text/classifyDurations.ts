@@ -1,5 +1,6 @@
 import { type Mention, sliceAfter, sliceBefore, type Span } from '../spans';
-import { type DurationContext, findKeywordTopic, findLabelKeyword } from './findKeywordTopic';
+import { type DurationContext, findKeywordTopic } from './findKeywordTopic';
+import { findLabelKeyword } from './keywords';
 import { getLeadingSpan, getSentence, getTrailingSpan } from './sentences';
 import { hasTerm, isFollowedBy, isPrecededBy } from './terms';
 import type { Duration, DurationMention, DurationTopic, IndexedText } from './types';
@@ -35,17 +36,30 @@ export function isAboutCancellation(content: IndexedText, span: Span): boolean {
 
 /** Set phrases come first, because the nearest keyword can belong to another part of the sentence. */
 function findTopic(content: IndexedText, context: DurationContext): DurationTopic | null {
-  const { duration, sentence } = context;
+  const { duration } = context;
   const topic = findKeywordTopic(content, context);
   const isLeadTime = isFollowedBy(content, includeRemark(content, duration), 'beforeEnd');
   // "2 Jahre Vor-Ort-Garantie" only looks like "2 Monate vor Ablauf".
-  if (isLeadTime && topic !== 'warranty') {
-    if (topic === 'notice' || hasTerm(content, sentence, 'termination')) return 'notice';
-    if (topic === 'payment' || topic === 'other') return 'other';
-    return isAboutCancellation(content, duration) ? 'notice' : 'other';
-  }
+  if (isLeadTime && topic !== 'warranty')
+    return isNoticeLeadTime(content, context, topic) ? 'notice' : 'other';
   if (isFurtherPeriod(content, context)) return 'renewal';
-  return topic !== 'other' && isCancellationTimeLimit(content, context, topic) ? 'notice' : topic;
+  if (topic !== 'other' && isCancellationTimeLimit(content, context, topic)) return 'notice';
+  // "Unless it is cancelled, it runs for a further 12 months".
+  const isContinuation =
+    (topic === null || topic === 'length') && isPrecededBy(content, duration, 'further');
+  return isContinuation && isAboutCancellation(content, duration) ? 'renewal' : topic;
+}
+
+function isNoticeLeadTime(
+  content: IndexedText,
+  { duration, sentence }: DurationContext,
+  keywordTopic: DurationTopic | null,
+): boolean {
+  if (keywordTopic === 'notice' || hasTerm(content, sentence, 'termination')) return true;
+  if (keywordTopic === 'payment' || keywordTopic === 'other') return false;
+  // "Renews unless you tell us 30 days before", but not "billed 30 days before it renews".
+  if (hasTerm(content, sentence, 'renewal')) return hasTerm(content, sentence, 'condition');
+  return isAboutCancellation(content, duration);
 }
 
 /** Extends `span` over a parenthesis that directly follows it. */
@@ -55,18 +69,22 @@ function includeRemark({ text }: IndexedText, span: Span): Span {
 }
 
 /** "Renews after the minimum term for a further 12 months". */
-function isFurtherPeriod(content: IndexedText, { duration, sentence }: DurationContext): boolean {
+function isFurtherPeriod(
+  content: IndexedText,
+  { duration, sentence, leadingSpan }: DurationContext,
+): boolean {
   if (hasTerm(content, duration, 'further')) return isAboutCancellation(content, duration);
   return (
     hasTerm(content, sentence, 'renewal') &&
-    (isPrecededBy(content, duration, 'further', 2) || isFollowedBy(content, duration, 'further'))
+    ((isPrecededBy(content, duration, 'further', 2) && hasTerm(content, leadingSpan, 'further')) ||
+      isFollowedBy(content, duration, 'further'))
   );
 }
 
 /** "Mit einer Frist von drei Monaten kündbar", or "Kündigung: 3 Monate". */
 function isCancellationTimeLimit(
   content: IndexedText,
-  { duration, sentence, label }: DurationContext,
+  { duration, sentence, leadingSpan, label }: DurationContext,
   keywordTopic: DurationTopic | null,
 ): boolean {
   if (label === 'termination' && sentence.start === duration.start) return true;
@@ -80,7 +98,14 @@ function isCancellationTimeLimit(
     isPrecededBy(content, duration, 'timeLimit', 3) ||
     hasTerm(content, duration, 'timeLimit') ||
     isFollowedBy(content, duration, 'timeLimit');
-  if (!isTimeLimit) return false;
+  if (!isTimeLimit) {
+    // "Die Frist für die Kündigung beträgt einen Monat".
+    return (
+      keywordTopic === null &&
+      hasTerm(content, leadingSpan, 'timeLimit') &&
+      hasTerm(content, leadingSpan, 'termination')
+    );
+  }
   return keywordTopic === null
     ? isAboutCancellation(content, duration)
     : hasTerm(content, sentence, 'termination');

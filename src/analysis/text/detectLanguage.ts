@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { memoize } from 'es-toolkit/function/memoize';
+import { once } from 'es-toolkit/function/once';
 
 import { type Language, LANGUAGES } from '../../domain/settings';
 import { VOCABULARIES } from '../vocabulary/vocabularies';
@@ -12,6 +13,10 @@ const getFunctionWords = memoize((language: Language): string[] =>
   parsePhraseList(VOCABULARIES[language].functionWords),
 );
 
+const getAllFunctionWords = once(
+  () => new Set(LANGUAGES.flatMap((language) => getFunctionWords(language))),
+);
+
 /** The language with the most distinct function words in the text. */
 export function detectLanguage({ tokens }: IndexedText): Language | null {
   const words = new Set(tokens.map((token) => token.text));
@@ -22,5 +27,5 @@ export function detectLanguage({ tokens }: IndexedText): Language | null {
 }
 
 export function isFunctionWord(foldedWord: string): boolean {
-  return LANGUAGES.some((language) => getFunctionWords(language).includes(foldedWord));
+  return getAllFunctionWords().has(foldedWord);
 }

@@ -58,10 +58,13 @@ export function findCurrencies(content: IndexedText): Mention<Currency>[] {
     .map((term) => createMention(KNOWN_CURRENCIES[term.concept] ?? 'other', term));
 }
 
-/** "Fr." is the franc, but "FR", ".fr" and "Mo-Fr" are France and Friday. */
+/** "Fr." and "fr. 20" are francs, but "FR", ".fr" and "Mo-Fr" are France and Friday. */
 function isOtherUseOfFr({ text, foldedText }: IndexedText, term: Span): boolean {
   if (foldedText.slice(term.start, term.end) !== 'fr') return false;
-  return !text.startsWith('Fr', term.start) || sliceBefore(foldedText, term, 2).includes('-');
+  const isAbbreviation =
+    text.startsWith('Fr', term.start) ||
+    /^\sfr\.\s?\d/.test(text.slice(term.start - 1, term.end + 3));
+  return !isAbbreviation || sliceBefore(foldedText, term, 2).includes('-');
 }
 
 /** Signs that text recognition lost or changed a character: "09,00", ",273,00", "529 87 EUR". */

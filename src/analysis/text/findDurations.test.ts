@@ -15,6 +15,7 @@ test.each([
   ['anni cinque', 60, 'months'],
   ['24 (ventiquattro) mesi', 24, 'months'],
   ['twenty-four months', 24, 'months'],
+  ['vierwöchige', 28, 'days'],
   ['Net 45', 45, 'days'],
 ])('reads "%s"', (text, count, unit) => {
   expect(readDurations(text)).toEqual([{ count, unit }]);
@@ -26,3 +27,8 @@ test.each(['1.5 years', 'twenty-seven days', 'Net 45.00', '10 jours ouvrés'])(
     expect(readDurations(text)).toEqual([]);
   },
 );
+
+test('starts a duration at the first spelling of a repeated number', () => {
+  const { text, durations } = parseText(createInput(createPage('within ninety (90) days')));
+  expect(text.slice(durations[0].start)).toBe('ninety (90) days');
+});

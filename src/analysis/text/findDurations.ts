@@ -38,10 +38,13 @@ export function findDurations(content: IndexedText): Mention<Duration>[] {
       };
     }),
   );
-  const namedDurations = [
+  const namedMonths = [
     ...getTerms(content, 'period'),
     ...getTerms(content, 'frequency').filter((term) => isBesideTopic(content, term)),
   ].map((term) => createMention<Duration>({ count: term.value, unit: 'months' }, term));
+  const namedDays = getTerms(content, 'dayPeriod').map((term) =>
+    createMention<Duration>({ count: term.value, unit: 'days' }, term),
+  );
   const netDays = Array.from(content.foldedText.matchAll(NET_DAYS), (match) => {
     const { end } = getMatchSpan(match);
     const digits = match[1] ?? '';
@@ -52,7 +55,7 @@ export function findDurations(content: IndexedText): Mention<Duration>[] {
     };
   });
 
-  return [...countedDurations, ...namedDurations, ...netDays]
+  return [...countedDurations, ...namedMonths, ...namedDays, ...netDays]
     .sort((a, b) => a.start - b.start || b.end - a.end)
     .filter((duration, index, sorted) => duration.start >= (sorted[index - 1]?.end ?? 0));
 }
@@ -74,11 +77,22 @@ function findNumberOfUnit(
     .slice(Math.max(0, unitIndex - 1 - MAX_ADJECTIVE_COUNT), unitIndex)
     .findLast((token) => !hasTerm(content, token, 'unitAdjective'));
   const numberBefore = readNumber(content, numberWords, numberToken);
-  if (numberBefore) return numberBefore;
+  if (numberBefore) return includeRepetition(content, numberWords, numberBefore);
 
   return hasTerm(content, unit, 'leadingUnit')
     ? readNumber(content, numberWords, tokens[unitIndex + 1])
     : null;
+}
+
+/** Contracts write a number twice: "thirty (30)", "30 (trenta)". */
+function includeRepetition(
+  content: IndexedText,
+  numberWords: Term[],
+  number: Mention<number>,
+): Mention<number> {
+  const previousToken = content.tokens[findIndexFrom(content.tokens, number.start) - 1];
+  const previous = readNumber(content, numberWords, previousToken);
+  return previous?.value === number.value ? { ...number, start: previous.start } : number;
 }
 
 /** The number in digits or words that ends with `token`. */

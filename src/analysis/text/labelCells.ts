@@ -41,9 +41,13 @@ export function getColumnOverlap(content: IndexedText, first: Span, second: Span
   );
 }
 
-/** True when one of `concepts` occurs in the sentence of `span` or in the label to its left. */
+/** The sentence of `span`, and the label to its left. */
+export function getContextSpans(content: IndexedText, span: Span): Span[] {
+  return [getSentence(content, span), ...getLeftLabelCells(content, span).slice(0, 1)];
+}
+
 export function isInContextOf(content: IndexedText, span: Span, concepts: TermConcept[]): boolean {
-  return [getSentence(content, span), ...getLeftLabelCells(content, span).slice(0, 1)].some(
-    (range) => concepts.some((concept) => hasTerm(content, range, concept)),
+  return getContextSpans(content, span).some((range) =>
+    concepts.some((concept) => hasTerm(content, range, concept)),
   );
 }

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { once } from 'es-toolkit/function/once';
 
 import type { Concept, Vocabulary } from '../vocabulary/types';
@@ -5,11 +6,11 @@ import { VOCABULARIES } from '../vocabulary/vocabularies';
 import { foldText } from './tokens';
 
 /** The concepts of the vocabularies' phrase lists, and of their lists with values. */
-export type TermConcept = Concept | 'number' | 'period' | 'frequency';
+export type TermConcept = Concept | 'number' | 'period' | 'dayPeriod' | 'frequency';
 
 export interface Meaning {
   concept: TermConcept;
-  /** The number, or the months of a period or frequency. 0 for other concepts. */
+  /** The number, or the length of a period or frequency. 0 for other concepts. */
   value: number;
 }
 
@@ -21,6 +22,7 @@ export interface PhraseNode {
 
 export interface Lexicon {
   root: PhraseNode;
+  exactWords: Set<string>;
   /** Words with a wildcard, by the first or last `STEM_LENGTH` letters of their stem. */
   wildcardWords: Map<string, Set<string>>;
   linkingWords: Set<string>;
@@ -39,7 +41,8 @@ const EQUIVALENT_SPELLINGS: Record<string, string> = {
   l: 'i',
   rn: 'm',
 };
-const VARIANT_SPELLING = /[aou]e|ß|l|rn/g;
+/** A final "rn" stays, so that `verlänger*` matches "verlängern". */
+const VARIANT_SPELLING = /[aou]e|ß|l|rn(?!$)/g;
 
 /** Built on first use, so that the app starts without this work. */
 export const getLexicon = once((): Lexicon => {
@@ -49,6 +52,7 @@ export const getLexicon = once((): Lexicon => {
 
   const lexicon: Lexicon = {
     root: createNode(),
+    exactWords: new Set(),
     wildcardWords: new Map(),
     linkingWords: new Set(parsePhraseList(joinLists('linkingWords'))),
     abbreviations: new Set(parsePhraseList(joinLists('abbreviations'))),
@@ -61,6 +65,7 @@ export const getLexicon = once((): Lexicon => {
   for (const [concept, list] of [
     ['number', joinLists('numbers')],
     ['period', joinLists('periods')],
+    ['dayPeriod', joinLists('dayPeriods')],
     ['frequency', joinLists('frequencies')],
   ] as const) {
     parseValueList(list).forEach((value, phrase) => addPhrase(lexicon, phrase, { concept, value }));
@@ -73,10 +78,12 @@ export function parsePhraseList(list: string): string[] {
 }
 
 /** The trie edges that a folded word of a document can follow: itself and its wildcard forms. */
-export function getEdgeKeys({ wildcardWords }: Lexicon, word: string): string[] {
-  if (word.length < STEM_LENGTH) return [word];
+export const getEdgeKeys = memoize((word: string): string[] => {
+  const { exactWords, wildcardWords } = getLexicon();
   const spelling = unifySpelling(word);
-  const keys = [spelling];
+  const keys = exactWords.has(spelling) ? [spelling] : [];
+  if (word.length < STEM_LENGTH) return keys;
+
   wildcardWords.get(`${spelling.slice(0, STEM_LENGTH)}*`)?.forEach((key) => {
     if (spelling.startsWith(key.slice(0, -1))) keys.push(key);
   });
@@ -84,7 +91,7 @@ export function getEdgeKeys({ wildcardWords }: Lexicon, word: string): string[] 
     if (spelling.endsWith(key.slice(1))) keys.push(key);
   });
   return keys;
-}
+});
 
 function parseValueList(list: string): Map<string, number> {
   const entries = parsePhraseList(list).map((entry) => entry.split('='));
@@ -108,6 +115,7 @@ function addPhrase(lexicon: Lexicon, phrase: string, meaning: Meaning): void {
     if (index > 0 && index < words.length - 1 && lexicon.linkingWords.has(word)) return;
     const key = unifySpelling(word);
     if (key.includes('*')) addWildcardWord(lexicon, key);
+    else lexicon.exactWords.add(key);
     const child = node.children.get(key) ?? createNode();
     node.children.set(key, child);
     node = child;

@@ -1,5 +1,3 @@
-import { groupBy } from 'es-toolkit/array/groupBy';
-
 import { buildLayout } from '../layout/buildLayout';
 import type { AnalysisInput } from '../types';
 import { classifyDurations } from './classifyDurations';
@@ -8,7 +6,7 @@ import { findDates } from './findDates';
 import { findDurations } from './findDurations';
 import { labelDates } from './labelDates';
 import { splitIntoSentences } from './sentences';
-import { findTerms } from './terms';
+import { findTerms, groupByConcept } from './terms';
 import { foldText, splitIntoTokens } from './tokens';
 import type { IndexedText, ParsedText } from './types';
 
@@ -23,7 +21,7 @@ export function parseText({ pages, country, today }: AnalysisInput): ParsedText 
     foldedText,
     tokens,
     terms,
-    termsByConcept: groupBy(terms, (term) => term.concept),
+    termsByConcept: groupByConcept(terms),
     sentences: splitIntoSentences(layout.text, foldedText, tokens),
   };
   const dates = labelDates(content, findDates(content, country, today));

@@ -1,4 +1,4 @@
-import { getSpanAt, type Span } from '../spans';
+import { findIndexFrom, getSpanAt, type Span } from '../spans';
 import { getLexicon } from './lexicon';
 import type { Token } from './tokens';
 import type { IndexedText } from './types';
@@ -14,15 +14,14 @@ const MAX_FIELD_LENGTH = 60;
 
 export function splitIntoSentences(text: string, foldedText: string, tokens: Token[]): Span[] {
   const { abbreviations } = getLexicon();
-  const abbreviationEnds = new Set(
-    tokens.filter((token) => abbreviations.has(token.text)).map((token) => token.end),
-  );
   const sentences: Span[] = [];
   let start = 0;
   for (const { 0: separator, index } of text.matchAll(SENTENCE_BREAK)) {
     if (separator === '. ') {
       const precedingText = foldedText.slice(Math.max(0, index - 4), index);
-      if (abbreviationEnds.has(index) || INITIAL_OR_ORDINAL.test(precedingText)) continue;
+      const word = tokens[findIndexFrom(tokens, index) - 1];
+      const isAbbreviation = word?.end === index && abbreviations.has(word.text);
+      if (isAbbreviation || INITIAL_OR_ORDINAL.test(precedingText)) continue;
     }
     sentences.push({ start, end: index });
     start = index + separator.length;
@@ -32,11 +31,11 @@ export function splitIntoSentences(text: string, foldedText: string, tokens: Tok
 }
 
 export function getSentence({ sentences }: IndexedText, span: Span): Span {
-  const { start } = getSpanAt(sentences, span.start);
-  const { end } = getSpanAt(sentences, span.end - 1);
+  const first = getSpanAt(sentences, span.start);
+  const last = span.end <= first.end ? first : getSpanAt(sentences, span.end - 1);
   return {
-    start: Math.max(start, span.start - MAX_CONTEXT_LENGTH),
-    end: Math.min(end, span.end + MAX_CONTEXT_LENGTH),
+    start: Math.max(first.start, span.start - MAX_CONTEXT_LENGTH),
+    end: Math.min(last.end, span.end + MAX_CONTEXT_LENGTH),
   };
 }
 

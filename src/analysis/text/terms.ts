@@ -1,5 +1,3 @@
-import { memoize } from 'es-toolkit/function/memoize';
-
 import { findIndexFrom, selectWithin, type Span } from '../spans';
 import {
   getEdgeKeys,
@@ -18,30 +16,40 @@ const MAX_SKIPPED_WORD_COUNT = 2;
 
 /** Every occurrence of every phrase, overlapping ones included, sorted by `start`. */
 export function findTerms(tokens: Token[]): Term[] {
-  const lexicon = getLexicon();
-  const getKeys = memoize((word: string) => getEdgeKeys(lexicon, word));
-  const keysByToken = tokens.map((token) => getKeys(token.text));
+  const { root, linkingWords } = getLexicon();
+  const keysByToken = tokens.map((token) => getEdgeKeys(token.text));
   const terms: Term[] = [];
 
   function followEdges(node: PhraseNode, start: number, index: number, skipCount: number): void {
     const token = tokens[index];
     if (!token) return;
-    keysByToken[index]?.forEach((key) => {
+    for (const key of keysByToken[index] ?? []) {
       const child = node.children.get(key);
-      if (!child) return;
-      child.meanings.forEach(({ concept, value }) =>
-        terms.push({ concept, value, start, end: token.end }),
-      );
+      if (!child) continue;
+      for (const { concept, value } of child.meanings) {
+        terms.push({ concept, value, start, end: token.end });
+      }
       if (child.children.size > 0) followEdges(child, start, index + 1, 0);
-    });
-    const canSkip = node !== lexicon.root && skipCount < MAX_SKIPPED_WORD_COUNT;
-    if (canSkip && lexicon.linkingWords.has(token.text)) {
+    }
+    if (node !== root && skipCount < MAX_SKIPPED_WORD_COUNT && linkingWords.has(token.text)) {
       followEdges(node, start, index + 1, skipCount + 1);
     }
   }
 
-  tokens.forEach((token, index) => followEdges(lexicon.root, token.start, index, 0));
+  tokens.forEach((token, index) => {
+    if (keysByToken[index]?.length) followEdges(root, token.start, index, 0);
+  });
   return terms;
+}
+
+export function groupByConcept(terms: Term[]): Map<TermConcept, Term[]> {
+  const groups = new Map<TermConcept, Term[]>();
+  for (const term of terms) {
+    const group = groups.get(term.concept);
+    if (group) group.push(term);
+    else groups.set(term.concept, [term]);
+  }
+  return groups;
 }
 
 /** The terms of `concepts` in `range`, without those that lie inside a longer one of them. */
@@ -50,9 +58,12 @@ export function selectTerms(
   range: Span,
   concepts: readonly TermConcept[],
 ): Term[] {
-  const matches = selectWithin(terms, range)
-    .filter((term) => term.end <= range.end && concepts.includes(term.concept))
-    .sort((a, b) => a.start - b.start || b.end - a.end);
+  const matches = selectWithin(terms, range).filter(
+    (term) => term.end <= range.end && concepts.includes(term.concept),
+  );
+  if (matches.length < 2) return matches;
+
+  matches.sort((a, b) => a.start - b.start || b.end - a.end);
   let longest: Term | undefined;
   return matches.filter((term) => {
     if (!longest || term.end > longest.end) longest = term;
@@ -68,7 +79,7 @@ export function hasTerm(content: IndexedText, range: Span, concept: TermConcept)
 
 /** All terms of `concept` in the document. */
 export function getTerms({ termsByConcept }: IndexedText, concept: TermConcept): Term[] {
-  return termsByConcept[concept] ?? [];
+  return termsByConcept.get(concept) ?? [];
 }
 
 /** The number of tokens between the end of `first` and the start of `second`. */

@@ -11,7 +11,7 @@ export interface IndexedText extends Layout {
   foldedText: string;
   tokens: Token[];
   terms: Term[];
-  termsByConcept: Partial<Record<TermConcept, Term[]>>;
+  termsByConcept: Map<TermConcept, Term[]>;
   /** A cell that is not part of running text is one sentence. */
   sentences: Span[];
 }

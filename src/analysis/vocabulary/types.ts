@@ -56,12 +56,17 @@ interface Phrases {
   lasting: PhraseList;
   after: PhraseList;
   upon: PhraseList;
+  during: PhraseList;
   atMost: PhraseList;
 
   // Payment conditions.
   payment: PhraseList;
   /** Means payment terms only directly before a number of days. */
   termsLabel: PhraseList;
+  /** After a number of days, makes it a payment term. */
+  fromInvoice: PhraseList;
+  /** After a number of days, makes it a grace period. */
+  fromDueDate: PhraseList;
   /** Says that money is owed or collected on a date in the same sentence. */
   fallsDue: PhraseList;
   withoutDiscount: PhraseList;
@@ -108,17 +113,27 @@ interface Phrases {
   minimumTerm: PhraseList;
   /** The length of anything; the rest of the sentence says of what. */
   length: PhraseList;
+  /** Shows, like the name of a contract, that a `length` in its sentence is the term. */
+  contractSubject: PhraseList;
   renewal: PhraseList;
   further: PhraseList;
   same: PhraseList;
   noRenewal: PhraseList;
+  /** These deny a `renewal` word near them. */
+  negationBefore: PhraseList;
+  negationAfter: PhraseList;
   indefinite: PhraseList;
   notice: PhraseList;
   termination: PhraseList;
   timeLimit: PhraseList;
   beforeEnd: PhraseList;
+  ordinaryNotice: PhraseList;
   /** Marks a notice period that is not the customer's ordinary one. */
   specialNotice: PhraseList;
+  /** After a notice period, starts an exception or another way to end the contract. */
+  otherwise: PhraseList;
+  /** Tells the customer of something in advance. */
+  announcement: PhraseList;
   /** The two sides of a contract, as the subject of a sentence. */
   provider: PhraseList;
   customer: PhraseList;
@@ -126,6 +141,8 @@ interface Phrases {
   /** Marks a warranty that is not the product's main one. */
   specialWarranty: PhraseList;
   otherTopic: PhraseList;
+  /** Contains a keyword without its meaning: "due to" is not about a payment. */
+  idiom: PhraseList;
   condition: PhraseList;
   conjunction: PhraseList;
 
@@ -156,6 +173,8 @@ export interface Vocabulary {
   numbers: ValueList;
   /** Durations in months that have no separate number: "from year to year". */
   periods: ValueList;
+  /** The same in days: "a fortnight". */
+  dayPeriods: ValueList;
   /** Durations in months that count only next to their topic: "renews annually". */
   frequencies: ValueList;
   linkingWords: PhraseList;

@@ -17,8 +17,10 @@ describe.each(Object.entries(VOCABULARIES))('%s', (_, vocabulary) => {
   });
 
   test('every entry of a value list has a number', () => {
-    const { monthNames, numbers, periods, frequencies } = vocabulary;
-    const entries = [monthNames, numbers, periods, frequencies].flatMap(parsePhraseList);
+    const { monthNames, numbers, periods, dayPeriods, frequencies } = vocabulary;
+    const entries = [monthNames, numbers, periods, dayPeriods, frequencies].flatMap(
+      parsePhraseList,
+    );
     expect(entries.filter((entry) => !/^[^=]+=\d+$/.test(entry))).toEqual([]);
   });
 });
