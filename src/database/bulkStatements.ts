@@ -14,7 +14,7 @@ export function isOneOf(column: SQLiteColumn, values: readonly string[]): SQL {
 }
 
 function listColumns(table: SQLiteTable): SQLiteColumn[] {
-  return Object.values(getTableColumns(table));
+  return Object.values<SQLiteColumn>(getTableColumns(table));
 }
 
 function joinNames(columns: readonly SQLiteColumn[]): string {

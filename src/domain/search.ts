@@ -1,7 +1,6 @@
 const MAX_SEARCH_TERM_COUNT = 12;
 const EXCERPT_CONTEXT_LENGTH = 24;
 const EXCERPT_LENGTH = 120;
-const LINE_BREAK = /[\n\f]/;
 
 /** Letters that Unicode does not decompose, and the apostrophe that phone keyboards insert. */
 const REPLACEMENTS: Record<string, string> = {
@@ -57,6 +56,11 @@ export function splitByMatches(text: string, terms: readonly string[]): TextSegm
   return segments;
 }
 
+/** A form feed separates the text of two files. */
+function splitLines(text: string, maxLineCount?: number): string[] {
+  return text.replaceAll('\f', '\n').split('\n', maxLineCount);
+}
+
 /** The index in `line` of the first occurrence of `term`. */
 function findMatchIndex(line: string, term: string): number {
   const normalizedLine = normalizeSearchText(line);
@@ -77,8 +81,8 @@ export function extractExcerpt(
 ): string | null {
   const normalizedIndex = normalizedText.indexOf(term);
   if (normalizedIndex === -1) return null;
-  const lineNumber = normalizedText.slice(0, normalizedIndex).split(LINE_BREAK).length;
-  const line = text.split(LINE_BREAK, lineNumber).at(-1) ?? '';
+  const lineNumber = splitLines(normalizedText.slice(0, normalizedIndex)).length;
+  const line = splitLines(text, lineNumber).at(-1) ?? '';
 
   const matchIndex = findMatchIndex(line, term);
   const startIndex = Math.max(0, matchIndex - EXCERPT_CONTEXT_LENGTH);

@@ -3,12 +3,14 @@ import { range } from 'es-toolkit/math/range';
 import {
   createBillInput,
   createContractInput,
+  createOtherInput,
   createTestContext,
   createWarrantyInput,
   openAppOn,
   saveInput,
 } from '../../../test/factories';
 import { archiveDocument, decideContract } from '../../actions/documents/changeStatus';
+import { addDays } from '../../domain/dates';
 import { listHistoryPage, listPaidTotals } from './history';
 import { PAGE_SIZE } from './summaries';
 
@@ -65,6 +67,17 @@ test('pages through each entry once when all have the same date', async () => {
   }
   const entries = [...(await listEntries()), ...(await listEntries(null, PAGE_SIZE))];
   expect(new Set(entries.map(({ key }) => key)).size).toBe(PAGE_SIZE + 5);
+});
+
+test('lists an event between its neighbours on a later page', async () => {
+  await decideContract(context, await saveInput(context, createContractInput()), 'kept');
+  await openAppOn(context, '2028-01-01');
+  for (const index of range(2 * PAGE_SIZE + 5)) {
+    const expiryDate = addDays('2027-01-09', 2 * (PAGE_SIZE + 3 - index) - 1);
+    await saveInput(context, createOtherInput({ expiryDate }));
+  }
+  const entries = await listEntries(null, PAGE_SIZE);
+  expect(entries.findIndex(({ event }) => event !== null)).toBe(3);
 });
 
 test('totals the paid bills by month of payment and currency', async () => {

@@ -6,7 +6,7 @@ import type { HistoryEntry, MonthlyTotal } from '../../domain/listEntries';
 import { isOneOf } from '../bulkStatements';
 import type { Session } from '../openDatabase';
 import { billDetails } from '../schema/details';
-import { deadlineEvents, documents } from '../schema/documents';
+import { documents } from '../schema/documents';
 import { listSummaries, PAGE_SIZE } from './summaries';
 
 type HistoryRow = [
@@ -20,19 +20,19 @@ type HistoryRow = [
 /** A run of consecutive missed deadlines yields one row: its latest event, with the run's length. */
 const EVENT_ROWS = sql`
   select eventDate, deadlineDate, documentId, outcome, (
-    select count(*) from ${deadlineEvents} earlier
+    select count(*) from deadline_events earlier
     where earlier.documentId = event.documentId
       and earlier.deadlineDate <= event.deadlineDate
       and earlier.deadlineDate > (
-        select coalesce(max(deadlineDate), '') from ${deadlineEvents} kept
+        select coalesce(max(deadlineDate), '') from deadline_events kept
         where kept.documentId = event.documentId
           and kept.outcome = 'kept'
           and kept.deadlineDate < event.deadlineDate))
-  from ${deadlineEvents} event
-  where outcome = 'kept' or 'missed' is not (
-    select outcome from ${deadlineEvents} later
+  from deadline_events event
+  where (outcome = 'kept' or 'missed' is not (
+    select outcome from deadline_events later
     where later.documentId = event.documentId and later.deadlineDate > event.deadlineDate
-    order by deadlineDate limit 1)`;
+    order by deadlineDate limit 1))`;
 
 function listHistoryRows(
   session: Session,
@@ -40,11 +40,14 @@ function listHistoryRows(
   offset: number,
 ): Promise<HistoryRow[]> {
   const typeCondition = type === null ? sql`` : sql`and type = ${type}`;
-  const eventRows = type === null || type === 'contract' ? sql`union all ${EVENT_ROWS}` : sql``;
+  const pastDocuments = sql`from documents where historyDate is not null ${typeCondition}`;
+  // Older events cannot be on the page, and SQLite would step through every run to find that out.
+  const earliestDate = sql`coalesce((
+    select historyDate ${pastDocuments} order by 1 desc limit 1 offset ${offset + PAGE_SIZE}), '')`;
+  const eventRows = sql`union all ${EVENT_ROWS} and eventDate >= ${earliestDate}`;
   return session.values<HistoryRow>(sql`
-    select historyDate, updatedAt, id, null, 0 from ${documents}
-    where historyDate is not null ${typeCondition}
-    ${eventRows}
+    select historyDate, updatedAt, id, null, 0 ${pastDocuments}
+    ${eventRows.if(type === null || type === 'contract')}
     order by 1 desc, 2 desc
     limit ${PAGE_SIZE} offset ${offset}`);
 }
