@@ -72,3 +72,8 @@ test('adds nothing to offsets that the user has edited', () => {
   const changes = { dueDate: '2027-01-09', reminderOffsets: [3], hasEditedOffsets: true };
   expect(resolveBillReminders(changes)).toEqual({ offsets: [3], notice: 'allPast' });
 });
+
+test('adds nothing to a bill that is paid automatically', () => {
+  const changes = { dueDate: '2027-01-09', isPaidAutomatically: true };
+  expect(resolveBillReminders(changes)).toEqual({ offsets: [7, 1], notice: 'allPast' });
+});

@@ -78,6 +78,8 @@ export function resolveReminders(
   const isAhead = (offset: number): boolean =>
     calculateFireAt(targetDate, offset, notifyTime, now.zone) > now;
   if (offsets.some(isAhead)) return { offsets, notice: null };
-  if (values.hasEditedOffsets || !isAhead(0)) return { offsets, notice: 'allPast' };
+  // An automatic payment is done from the start of its due date, so it cannot remind on that day.
+  const canRemindOnTheDay = isAhead(0) && !(values.type === 'bill' && values.isPaidAutomatically);
+  if (values.hasEditedOffsets || !canRemindOnTheDay) return { offsets, notice: 'allPast' };
   return { offsets: [...offsets, 0].slice(-MAX_OFFSET_COUNT), notice: 'onTheDayAdded' };
 }

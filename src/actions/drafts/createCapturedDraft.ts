@@ -57,17 +57,23 @@ function applyHistory(item: DraftItem, previous: Document): DraftItem {
 
   // No offsets were right for that one document, such as a notice with nothing to pay.
   const hasOwnOffsets = !previous.usesDefaultOffsets && previous.reminderOffsets.length > 0;
+  // A warranty is named after its product, which differs with each purchase.
+  const reusesTitle = previous.type !== 'warranty';
   const history = { kind: 'history', mark: null } as const;
   return {
     ...item,
     values: {
       ...item.values,
       type: previous.type,
-      title: previous.title,
+      ...(reusesTitle && { title: previous.title }),
       reminderOffsets:
         item.values.reminderOffsets ?? (hasOwnOffsets ? previous.reminderOffsets : null),
     },
-    sources: { ...item.sources, title: history, ...(type !== previous.type && { type: history }) },
+    sources: {
+      ...item.sources,
+      ...(reusesTitle && { title: history }),
+      ...(type !== previous.type && { type: history }),
+    },
   };
 }
 

@@ -3,6 +3,7 @@ import {
   createBillInput,
   createContractInput,
   createTestContext,
+  createWarrantyInput,
   saveInput,
 } from '../../../test/factories';
 import { createFakeImage, createFakePdf } from '../../../test/fakes/fakeFiles';
@@ -71,6 +72,17 @@ describe('a captured draft', () => {
       expect(items[0].values).toMatchObject(expectedValues);
     },
   );
+
+  test('takes the offsets of an earlier warranty, but not its product', async () => {
+    await saveInput(context, createWarrantyInput({ issuer: 'Seemarkt AG', reminderOffsets: [60] }));
+    const { items } = await importPage({
+      lines: ['Seemarkt AG', 'Garantieschein', '24 Monate Garantie'],
+    });
+    expect(items[0].values).toMatchObject({
+      title: expect.not.stringContaining('Espresso'),
+      reminderOffsets: [60],
+    });
+  });
 
   test('of a QR-bill takes nothing from a contract of the same issuer', async () => {
     await saveInput(context, createContractInput({ issuer: 'Talstrom AG' }));
