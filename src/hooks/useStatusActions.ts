@@ -27,7 +27,7 @@ interface StatusActions {
   restoreWithUndo: (documentId: string) => Promise<void>;
   /** Resolves to false when the user declines. */
   confirmAndDelete: (document: DeleteTarget) => Promise<boolean>;
-  getSwipeActions: (document: DeleteTarget, list: 'open' | 'past') => SwipeAction[];
+  getSwipeActions: (document: DocumentSummary, list: 'open' | 'past') => SwipeAction[];
 }
 
 /** The status actions with their questions and confirmations, the same on every screen. */
@@ -85,7 +85,7 @@ export function useStatusActions(): StatusActions {
     return true;
   }
 
-  function getSwipeActions(document: DeleteTarget, list: 'open' | 'past'): SwipeAction[] {
+  function getSwipeActions(document: DocumentSummary, list: 'open' | 'past'): SwipeAction[] {
     const { id } = document;
     if (list === 'open') {
       return [
@@ -94,6 +94,7 @@ export function useStatusActions(): StatusActions {
           label: t('status.markDone'),
           icon: Check,
           tone: 'success',
+          removesRow: document.type !== 'contract',
           onPress: () => markDone(id),
         },
       ];
@@ -104,6 +105,7 @@ export function useStatusActions(): StatusActions {
         label: t('status.restore'),
         icon: Undo2,
         tone: 'link',
+        removesRow: true,
         onPress: () => restoreWithUndo(id),
       },
       {

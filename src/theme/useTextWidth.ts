@@ -1,4 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type TextStyle } from 'react-native';
+
+const NARROW_WIDTH = 360;
 
 /** Below this width, two columns of text no longer fit side by side. */
 const STACKED_LAYOUT_WIDTH = 290;
@@ -11,4 +13,9 @@ export function useTextWidth(): number {
 
 export function useIsStackedLayout(): boolean {
   return useTextWidth() < STACKED_LAYOUT_WIDTH;
+}
+
+/** Keeps the groups of an IBAN or reference apart, and the 27 digits of a QR reference on one line. */
+export function usePaymentCodeStyle(): TextStyle {
+  return { fontSize: useTextWidth() < NARROW_WIDTH ? 13 : 15, fontVariant: ['tabular-nums'] };
 }

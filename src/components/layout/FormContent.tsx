@@ -27,7 +27,7 @@ export function FormContent({ children, footer, scrollRef }: FormContentProps): 
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={heightAboveKeyboard + SPACING.xxxl}
-        extraKeyboardSpace={heightAboveKeyboard}
+
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={CONTENT_STYLE}

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +8,7 @@ import type { Tone } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useIsStackedLayout } from '../../theme/useTextWidth';
 import { createStyles } from '../../theme/useTheme';
+import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import type { PressHandler } from '../Touchable';
@@ -67,7 +69,11 @@ export function DocumentRow({
       <View style={styles.row}>
         <View>
           <IconTile icon={TYPE_ICONS[type]} tone={type} />
-          {hasUnseenReminder && <View style={styles.unseenDot} />}
+          {hasUnseenReminder && (
+            <View style={styles.unseenMark}>
+              <Icon icon={Bell} color="onPrimary" size={11} />
+            </View>
+          )}
         </View>
         <View style={styles.texts}>
           <View style={!isStacked && styles.line}>
@@ -131,12 +137,11 @@ const useStyles = createStyles(({ colors }) => ({
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   leading: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
-  unseenDot: {
+  unseenMark: {
     position: 'absolute',
-    top: -4,
-    right: -4,
-    width: 14,
-    height: 14,
+    top: -7,
+    right: -7,
+    padding: 3,
     borderRadius: RADII.pill,
     borderWidth: 2,
     borderColor: colors.surface,

@@ -1,11 +1,13 @@
 import { noop } from 'es-toolkit/function/noop';
+import { delay } from 'es-toolkit/promise/delay';
 import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { Tone } from '../../theme/colors';
-import { SPACING } from '../../theme/metrics';
+import { MOTION_MILLISECONDS, SPACING } from '../../theme/metrics';
 import { createStyles, useTheme } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import { useErrorReporting } from '../overlays/useErrorReporting';
@@ -17,6 +19,8 @@ export interface SwipeAction {
   label: string;
   icon: LucideIcon;
   tone: Tone;
+  /** True when the action moves the row elsewhere without a further question. */
+  removesRow?: boolean;
   onPress: PressHandler;
 }
 
@@ -48,25 +52,36 @@ export function SwipeableRow({
     if (openKey !== null && !isOpen) swipeableRef.current?.close();
   }, [isOpen, openKey]);
 
-  function runAction(name: string): unknown {
+  const rowOpacity = useSharedValue(1);
+  const fading = useAnimatedStyle(() => ({ opacity: rowOpacity.get() }));
+
+  async function runAction({ removesRow, onPress: performAction }: SwipeAction): Promise<void> {
     swipeableRef.current?.close();
-    return actions.find((action) => action.name === name)?.onPress();
+    if (removesRow) {
+      rowOpacity.set(withTiming(0, { duration: MOTION_MILLISECONDS }));
+      await delay(MOTION_MILLISECONDS);
+    }
+    try {
+      await performAction();
+    } finally {
+      rowOpacity.set(1);
+    }
   }
 
   function renderActions(): ReactNode {
     return (
       <View aria-hidden={!isOpen} style={[styles.actions, !isOpen && styles.hidden]}>
-        {actions.map(({ name, label, icon, tone }) => (
+        {actions.map((action) => (
           <Touchable
-            key={name}
-            accessibilityLabel={label}
+            key={action.name}
+            accessibilityLabel={action.label}
             tabIndex={isOpen ? 0 : -1}
-            onPress={() => runAction(name)}
-            style={[styles.action, { backgroundColor: colors[tone] }]}
+            onPress={() => runAction(action)}
+            style={[styles.action, { backgroundColor: colors[action.tone] }]}
           >
-            <Icon icon={icon} color="onPrimary" />
+            <Icon icon={action.icon} color="onPrimary" />
             <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.3}>
-              {label}
+              {action.label}
             </Text>
           </Touchable>
         ))}
@@ -87,14 +102,16 @@ export function SwipeableRow({
         accessibilityLabel={accessibilityLabel}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
-          runReportingErrors(() => runAction(nativeEvent.actionName))
+          runReportingErrors(() =>
+            actions.find(({ name }) => name === nativeEvent.actionName)?.onPress(),
+          )
         }
         feedback="highlight"
         // A tap on an open row only closes it, which `Swipeable` does.
         onPress={isOpen ? noop : onPress}
         style={styles.row}
       >
-        {children}
+        <Animated.View style={fading}>{children}</Animated.View>
       </Touchable>
     </Swipeable>
   );

@@ -26,12 +26,17 @@ export function SlipChooser({ slips, onContinue }: SlipChooserProps): ReactNode 
   const today = useToday();
   const showToast = useToast();
   const [excludedSlips, setExcludedSlips] = useState<PaymentSlip[]>([]);
+  const hasOneCreditor = new Set(slips.map(({ qrBill }) => qrBill.creditorName)).size === 1;
   const selectedSlips = slips.filter((slip) => !excludedSlips.includes(slip));
 
   function describeSlip({ qrBill, suggestions: { dueDate }, pageIndex }: PaymentSlip): string {
     const due =
       dueDate && t('upcoming.future.due', { date: formatNearDate(dueDate.value, 'short', today) });
-    return joinParts(due, t('pages.page', { page: pageIndex + 1 }), qrBill.creditorName);
+    return joinParts(
+      due,
+      t('pages.page', { page: pageIndex + 1 }),
+      hasOneCreditor ? null : qrBill.creditorName,
+    );
   }
 
   return (

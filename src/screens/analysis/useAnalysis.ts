@@ -6,6 +6,7 @@ import {
   type AnalysisProgress,
   type Capture,
 } from '../../actions/capture/analyzePages';
+import { CaptureError } from '../../actions/capture/CaptureError';
 import { discardDraftFiles } from '../../actions/capture/draftFiles';
 import { createCapturedDraft } from '../../actions/drafts/createCapturedDraft';
 import { createUpdateDraft } from '../../actions/drafts/createDrafts';
@@ -82,7 +83,10 @@ export function useAnalysis({ navigation, route }: ScreenProps<'Analysis'>): Ana
     const capturing = startAnalysis();
     capturing
       .then((capture) => (isMounted ? handleCapture(capture) : undefined))
-      .catch((error: unknown) => setState({ phase: 'failed', error }));
+      .catch((error: unknown) => {
+        if (!(error instanceof CaptureError)) console.warn(error);
+        setState({ phase: 'failed', error });
+      });
     return () => {
       isMounted = false;
       skipController.abort();

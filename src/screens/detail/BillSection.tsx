@@ -13,8 +13,9 @@ import type { Bill } from '../../domain/document';
 import { formatIban, formatReference } from '../../domain/paymentCodes';
 import { useLocale } from '../../i18n/useLocale';
 import { SPACING } from '../../theme/metrics';
+import { usePaymentCodeStyle } from '../../theme/useTextWidth';
 
-/** Shows `text`, and copies `value`. */
+/** Copies `value`. `text` is its form in groups, for an IBAN or reference. */
 function CopyableField({
   label,
   value,
@@ -25,6 +26,7 @@ function CopyableField({
   text?: string;
 }): ReactNode {
   const { t } = useLocale();
+  const codeStyle = usePaymentCodeStyle();
   const { copyIcon, copyText } = useCopy(value);
   return (
     <Touchable
@@ -36,7 +38,9 @@ function CopyableField({
     >
       <View style={styles.field}>
         <FieldFrame label={label}>
-          <Text variant="bodyMedium">{text}</Text>
+          <Text variant="bodyMedium" style={text !== value && codeStyle}>
+            {text}
+          </Text>
         </FieldFrame>
       </View>
       {copyIcon}
@@ -89,5 +93,5 @@ export function BillSection({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
-  field: { flex: 1, marginRight: -SPACING.sm },
+  field: { flex: 1, marginRight: -SPACING.lg },
 });

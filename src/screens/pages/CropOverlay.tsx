@@ -90,26 +90,23 @@ export function CropOverlay({ size, corners, setCorners }: CropOverlayProps): Re
           <Path d={outline} fill="none" stroke={DARK_THEME.colors.switchOn} strokeWidth={2} />
         </Svg>
       </View>
-      {/* Larger than the image by half a handle, because Android delivers no touch outside a parent. */}
-      <View style={styles.handles}>
-        {CORNER_NAMES.map((name) => (
-          <CornerHandle
-            key={name}
-            name={name}
-            position={corners[name]}
-            size={size}
-            onMove={(distance) => moveCorner(name, distance)}
-          />
-        ))}
-      </View>
+      {CORNER_NAMES.map((name) => (
+        <CornerHandle
+          key={name}
+          name={name}
+          position={corners[name]}
+          size={size}
+          onMove={(distance) => moveCorner(name, distance)}
+        />
+      ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  handles: { position: 'absolute', inset: -HANDLE_SIZE / 2 },
   handle: {
     position: 'absolute',
+    margin: -HANDLE_SIZE / 2,
     width: HANDLE_SIZE,
     height: HANDLE_SIZE,
     alignItems: 'center',

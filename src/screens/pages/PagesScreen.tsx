@@ -3,10 +3,10 @@ import Files from 'lucide-react-native/icons/files';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ButtonRow, Footer } from '../../components/layout/Footer';
 import { StackHeader } from '../../components/layout/Headers';
@@ -18,15 +18,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { DraftFile } from '../../actions/capture/draftFiles';
 import { isPdf, listPages } from '../../domain/attachments';
-import { formatFileSize } from '../../i18n/phrases';
 import { useLocale } from '../../i18n/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
-import { SPACING } from '../../theme/metrics';
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { describeFile } from './describeFile';
 import { PageThumbnail } from './PageImage';
 import { useDraftFiles } from './useDraftFiles';
-
-const THUMBNAIL_SIZE = { width: 64, height: 90 };
 
 /** Adds, crops and removes the pages of a draft. Nothing is stored until Review saves. */
 export function PagesScreen({ navigation, route }: ScreenProps<'Pages'>): ReactNode {
@@ -34,6 +31,8 @@ export function PagesScreen({ navigation, route }: ScreenProps<'Pages'>): ReactN
   const { t } = useLocale();
   const { askQuestion } = useDialogs();
   const { files, freePageCount, addPages, replaceFile } = useDraftFiles(draftId);
+  const cardWidth = Math.floor((useWindowDimensions().width - 2 * SCREEN_MARGIN - SPACING.md) / 2);
+  const pageWidth = cardWidth - 2 * SPACING.md;
 
   async function confirmAndRemove(file: DraftFile, name: string): Promise<void> {
     const isConfirmed = await askQuestion({
@@ -50,35 +49,36 @@ export function PagesScreen({ navigation, route }: ScreenProps<'Pages'>): ReactN
     const name = describeFile(t, files, fileIndex);
     const initialPageIndex = listPages(files.slice(0, fileIndex)).length;
     return (
-      <View key={file.uri} style={styles.row}>
+      <Card key={file.uri} style={[styles.card, { width: cardWidth }]}>
         <Touchable
           accessibilityLabel={name}
           onPress={() => navigation.navigate('PageViewer', { files, initialPageIndex })}
-          style={styles.preview}
         >
-          <PageThumbnail page={{ file, pageIndex: 0 }} size={THUMBNAIL_SIZE} />
-          <View style={styles.texts}>
-            <Text variant="bodyStrong">{name}</Text>
-            <Text variant="caption" color="textSecondary">
-              {formatFileSize(t, file.bytes)}
-            </Text>
-          </View>
+          <PageThumbnail
+            page={{ file, pageIndex: 0 }}
+            size={{ width: pageWidth, height: pageWidth * Math.SQRT2 }}
+          />
+          <Text variant="label" align="center" style={styles.name}>
+            {name}
+          </Text>
         </Touchable>
-        {!isPdf(file) && (
+        <View style={styles.buttons}>
+          {!isPdf(file) && (
+            <IconButton
+              variant="muted"
+              icon={Crop}
+              accessibilityLabel={t('pages.cropFile', { name })}
+              onPress={() => navigation.navigate('Crop', { draftId, fileIndex })}
+            />
+          )}
           <IconButton
             variant="muted"
-            icon={Crop}
-            accessibilityLabel={t('pages.cropFile', { name })}
-            onPress={() => navigation.navigate('Crop', { draftId, fileIndex })}
+            icon={Trash2}
+            accessibilityLabel={t('pages.removeFile', { name })}
+            onPress={() => confirmAndRemove(file, name)}
           />
-        )}
-        <IconButton
-          variant="muted"
-          icon={Trash2}
-          accessibilityLabel={t('pages.removeFile', { name })}
-          onPress={() => confirmAndRemove(file, name)}
-        />
-      </View>
+        </View>
+      </Card>
     );
   }
 
@@ -93,7 +93,7 @@ export function PagesScreen({ navigation, route }: ScreenProps<'Pages'>): ReactN
             message={t('pages.emptyMessage')}
           />
         ) : (
-          <RowGroup>{files.map(renderFile)}</RowGroup>
+          <View style={styles.grid}>{files.map(renderFile)}</View>
         )}
         {freePageCount <= 0 && <Footnote>{t('analysis.error.tooManyPages')}</Footnote>}
       </ScrollContent>
@@ -115,13 +115,8 @@ export function PagesScreen({ navigation, route }: ScreenProps<'Pages'>): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  card: { justifyContent: 'space-between', gap: SPACING.sm, padding: SPACING.md },
+  name: { marginTop: SPACING.sm },
+  buttons: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
 });

@@ -10,16 +10,13 @@ import {
   normalizeReference,
 } from '../../domain/paymentCodes';
 import { useLocale } from '../../i18n/useLocale';
-import { useTextWidth } from '../../theme/useTextWidth';
+import { usePaymentCodeStyle } from '../../theme/useTextWidth';
 import { AmountField } from './AmountField';
 import { FormDateField } from './fields/FormDateField';
 import { FormOptionRow, FormSwitchRow } from './fields/FormRows';
 import { FormTextField } from './fields/FormTextField';
 import { useFormValue } from './fields/useField';
 import { useReview } from './ReviewContext';
-
-/** Below this width, the 27 digits of a QR reference fit on one line only at a smaller size. */
-const FULL_SIZE_CODE_WIDTH = 360;
 
 function PaymentSection(): ReactNode {
   const { t } = useLocale();
@@ -65,13 +62,13 @@ function PaymentSection(): ReactNode {
 
 export function BillFields(): ReactNode {
   const { t } = useLocale();
-  const isNarrow = useTextWidth() < FULL_SIZE_CODE_WIDTH;
+  const codeStyle = usePaymentCodeStyle();
   const codeProps = {
     placeholder: t('common.optional'),
     autoCapitalize: 'characters',
     autoCorrect: false,
     autoComplete: 'off',
-    style: isNarrow && { fontSize: 14 },
+    style: codeStyle,
   } as const;
 
   return (

@@ -1,6 +1,7 @@
 import { xor } from 'es-toolkit/array/xor';
 import { range } from 'es-toolkit/math/range';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -43,15 +44,16 @@ function EndMonthsSheet({
       <Section title={t('review.endMonths.chosenMonths')}>
         <ChipGroup>
           {ALL_MONTHS.map((month) => (
-            <Chip
-              key={month}
-              role="checkbox"
-              variant="surface"
-              label={formatMonth(month, 'short')}
-              accessibilityLabel={formatMonth(month, 'long')}
-              isSelected={months.includes(month)}
-              onPress={() => setMonths(xor(months, [month]))}
-            />
+            <View key={month} style={styles.month}>
+              <Chip
+                role="checkbox"
+                variant="surface"
+                label={formatMonth(month, 'short')}
+                accessibilityLabel={formatMonth(month, 'long')}
+                isSelected={months.includes(month)}
+                onPress={() => setMonths(xor(months, [month]))}
+              />
+            </View>
           ))}
         </ChipGroup>
       </Section>
@@ -83,3 +85,5 @@ export function EndMonthsRow(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ month: { flexGrow: 1, minWidth: '22%' } });

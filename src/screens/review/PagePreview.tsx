@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { clamp } from 'es-toolkit/math/clamp';
-import type { LucideIcon } from 'lucide-react-native';
-import Crop from 'lucide-react-native/icons/crop';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import type { Draft } from '../../actions/drafts/Draft';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { listPages, type Page } from '../../domain/attachments';
+import { listPages, type LocatedFile, type Page } from '../../domain/attachments';
 import { toFrame, type Box } from '../../domain/geometry';
 import { useLocale } from '../../i18n/useLocale';
 import { DARK_THEME, PAPER_COLORS } from '../../theme/colors';
@@ -71,20 +68,7 @@ function MarkedPage({
   );
 }
 
-function Pill({ icon, label }: { icon: LucideIcon; label: string }): ReactNode {
-  return (
-    <View style={useStyles().pill}>
-      <ThemeContext value={DARK_THEME}>
-        <Icon icon={icon} size={13} />
-        <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
-          {label}
-        </Text>
-      </ThemeContext>
-    </View>
-  );
-}
-
-export function PagePreview({ draft: { id: draftId, files } }: { draft: Draft }): ReactNode {
+export function PagePreview({ files }: { files: LocatedFile[] }): ReactNode {
   const styles = useStyles();
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -116,16 +100,14 @@ export function PagePreview({ draft: { id: draftId, files } }: { draft: Draft })
         ) : (
           <MarkedPage page={page} box={markedIndex === -1 ? undefined : mark?.box} width={width} />
         )}
-        <View style={[styles.corner, styles.rightCorner]}>
-          <Pill icon={Maximize2} label={t('pages.position', position)} />
+        <View style={styles.pill}>
+          <ThemeContext value={DARK_THEME}>
+            <Icon icon={Maximize2} size={13} />
+            <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
+              {t('pages.position', position)}
+            </Text>
+          </ThemeContext>
         </View>
-      </Touchable>
-      <Touchable
-        accessibilityLabel={t('pages.edit')}
-        onPress={() => navigation.navigate('Pages', { draftId })}
-        style={[styles.corner, styles.leftCorner]}
-      >
-        <Pill icon={Crop} label={t('detail.edit')} />
       </Touchable>
     </View>
   );
@@ -143,10 +125,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: PAPER_COLORS.mark,
     backgroundColor: PAPER_COLORS.markFill,
   },
-  corner: { position: 'absolute', bottom: 0, padding: 9 },
-  rightCorner: { right: 0 },
-  leftCorner: { left: 0 },
   pill: {
+    position: 'absolute',
+    right: SPACING.lg,
+    bottom: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,

@@ -1,21 +1,21 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Crop from 'lucide-react-native/icons/crop';
 import Info from 'lucide-react-native/icons/info';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import { useRef, useState, type ReactNode, type RefObject } from 'react';
-import { FormProvider, useFormState, type FieldErrors } from 'react-hook-form';
+import { useState, type ReactNode, type RefObject } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { isStaged } from '../../actions/capture/draftFiles';
 import type { Draft } from '../../actions/drafts/Draft';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { FormContent } from '../../components/layout/FormContent';
 import { StackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/Row';
-import type { FormValues } from '../../domain/documentForm';
 import { useActionContext } from '../../hooks/appState';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraft } from '../../hooks/useDrafts';
@@ -26,8 +26,9 @@ import { useDraftFiles } from '../pages/useDraftFiles';
 import { DocumentFields } from './DocumentFields';
 import { MatchBanner } from './MatchBanner';
 import { PagePreview } from './PagePreview';
-import { createReview, ReviewProvider, type ViewHandle } from './ReviewContext';
+import { createReview, ReviewProvider } from './ReviewContext';
 import { TypePicker } from './TypePicker';
+import { useErrorScrolling } from './useErrorScrolling';
 import { useReviewActions } from './useReviewActions';
 import { useReviewForm } from './useReviewForm';
 
@@ -59,10 +60,6 @@ function SaveButton({
   return <Button label={label} isBusy={useFormState().isSubmitting} onPress={onPress} />;
 }
 
-function measureTop(view: ViewHandle, container: ViewHandle): Promise<number> {
-  return new Promise((resolve) => view.measureLayout(container, (_left, top) => resolve(top)));
-}
-
 export function ReviewScreen(props: ScreenProps<'Review'>): ReactNode {
   const { draftId, itemIndex } = props.route.params;
   const { t } = useLocale();
@@ -75,23 +72,11 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactNode {
     review.item,
   );
   const { addPages } = useDraftFiles(draftId);
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<ViewHandle>(null);
+  const { scrollRef, contentRef, scrollToFirstError } = useErrorScrolling(review.fieldViews);
   // On a short screen, the page and the keyboard together would leave no room for a field.
   const pinsPreview = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
-  const preview = draft.files.length > 0 && <PagePreview draft={draft} />;
+  const preview = draft.files.length > 0 && <PagePreview files={draft.files} />;
   const itemCount = draft.items.length;
-
-  async function scrollToFirstError(errors: FieldErrors<FormValues>): Promise<void> {
-    const content = contentRef.current;
-    if (!content) return;
-    const views = [...review.fieldViews].flatMap(([name, view]) =>
-      errors[name] && view ? view : [],
-    );
-    const tops = await Promise.all(views.map((view) => measureTop(view, content)));
-    if (tops.length > 0)
-      scrollRef.current?.scrollTo({ y: Math.max(Math.min(...tops) - SPACING.xxxl, 0) });
-  }
 
   function submitForm(): Promise<unknown> {
     Keyboard.dismiss();
@@ -111,7 +96,15 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactNode {
       <FormProvider {...form}>
         <DiscardGuard draft={draft} isFinishedRef={isFinishedRef} />
         <Screen>
-          <StackHeader exit="close" title={getTitle()} />
+          <StackHeader exit="close" title={getTitle()}>
+            {preview && (
+              <IconButton
+                icon={Crop}
+                accessibilityLabel={t('pages.edit')}
+                onPress={() => props.navigation.navigate('Pages', { draftId })}
+              />
+            )}
+          </StackHeader>
           {pinsPreview && preview && <View style={styles.pinnedPreview}>{preview}</View>}
           <FormContent
             scrollRef={scrollRef}

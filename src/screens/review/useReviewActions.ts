@@ -73,6 +73,7 @@ export function useReviewActions(
       console.warn(error);
       return showToast({ message: t('review.saveFailed') });
     }
+    showToast(null);
     context.services.haptics.signalSuccess();
     leaveAfterSave();
     await offerUnusedAppSettings(documentId);

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { joinParts } from '../../../components/lists/describeDocument';
@@ -9,7 +8,7 @@ import { useToday } from '../../../hooks/appState';
 import { useLocale } from '../../../i18n/useLocale';
 import { SPACING } from '../../../theme/metrics';
 import { useReview } from '../ReviewContext';
-import { useField, useFormValue } from './useField';
+import { useField, useFormValue, useIsActiveField } from './useField';
 
 export type DateFieldName =
   | 'docDate'
@@ -33,9 +32,9 @@ const SECONDARY_FIELDS: DateFieldName[] = [
 
 function useDateOptions(name: DateFieldName): DateOption[] {
   const today = useToday();
-  const { printedDates, activeField, mode } = useReview();
+  const { printedDates, mode } = useReview();
   const [value, docDate] = useFormValue((values) => [values[name], values.docDate] as const);
-  const isActive = useStore(activeField, (field) => field.name === name);
+  const isActive = useIsActiveField(name);
 
   const termOptions =
     name === 'dueDate' && mode === 'create' ? listTermOptions(docDate ?? today) : [];

@@ -13,7 +13,7 @@ import { useToday } from '../../../hooks/appState';
 import { useLocale } from '../../../i18n/useLocale';
 import { SPACING } from '../../../theme/metrics';
 import { DateChips, type DateFieldName } from './DateChips';
-import { FieldAnchor, useField } from './useField';
+import { FieldAnchor, useField, useIsActiveField } from './useField';
 
 interface FormDateFieldProps {
   name: DateFieldName;
@@ -34,6 +34,7 @@ export function FormDateField({
   const today = useToday();
   const { pickDateTime } = useDialogs();
   const { value, error, badge, setValue, activateField } = useField(name);
+  const isActive = useIsActiveField(name);
   const label = t(`fields.${name}`);
   const date = value ?? computedDate;
   const placeholder = t(isOptional ? 'common.optional' : 'common.choose');
@@ -67,7 +68,7 @@ export function FormDateField({
               feedback="highlight"
               onPress={pickDate}
             >
-              <FieldFrame label={label} error={error} badge={badge}>
+              <FieldFrame label={label} error={error} badge={badge} isFocused={isActive}>
                 <Text
                   variant={date ? 'bodyMedium' : 'body'}
                   color={date ? 'text' : 'textSecondary'}

@@ -4,6 +4,7 @@ import TextSearch from 'lucide-react-native/icons/text-search';
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Badge } from '../../../components/Badge';
 import type { FormValues } from '../../../domain/documentForm';
@@ -45,6 +46,10 @@ export function useField<Name extends FieldName>(name: Name): Field<FormValues[N
     activateField: () => activeField.setState({ name }),
     leaveField: field.onBlur,
   };
+}
+
+export function useIsActiveField(name: FieldName): boolean {
+  return useStore(useReview().activeField, (field) => field.name === name);
 }
 
 /** Renders its caller again only when the result of `select` changes, not on every keystroke. */
