@@ -2,15 +2,18 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
 import { App } from '../src/App';
+import type { Services } from '../src/services/Services';
 import { Controls } from './frame/Controls';
 import { isWideWindow, showPhoneFrame } from './frame/phoneFrame';
 import { prepareDevice } from './prepareDevice';
+import { getScenario } from './scenario';
+import { injectFailure } from './services/failures';
 import { previewServices } from './services/previewServices';
 
-function Preview(): ReactElement {
+function Preview({ services }: { services: Services }): ReactElement {
   return (
     <>
-      <App services={previewServices} />
+      <App services={services} />
       <Controls />
     </>
   );
@@ -19,7 +22,8 @@ function Preview(): ReactElement {
 async function startPreview(): Promise<void> {
   if (isWideWindow()) return showPhoneFrame();
   await prepareDevice();
-  registerRootComponent(Preview);
+  const services = injectFailure(previewServices, getScenario().failure);
+  registerRootComponent(() => <Preview services={services} />);
 }
 
 startPreview().catch((error: unknown) => {

@@ -13,8 +13,8 @@ const scenarioSchema = z.object({
     .default('en-CH'),
   camera: z.literal('denied').optional(),
   notifications: z.literal('denied').optional(),
-  /** The database fails to open. */
-  failure: z.literal('startup').optional(),
+  /** The service that fails or never answers. */
+  failure: z.enum(['startup', 'lists', 'loading', 'render', 'backup', 'zipping']).optional(),
   /** The document in front of the camera. */
   sample: z.enum(SAMPLE_NAMES).default('electricity'),
   /** The result of each Face ID or passcode prompt. */

@@ -2,7 +2,6 @@ import { once } from 'es-toolkit/function/once';
 import initSqlJs, { type Database } from 'sql.js';
 
 import type { SqlDriver, SqlValue } from '../../src/services/storage';
-import { getScenario } from '../scenario';
 import { DEVICE_URI, fileSystem, readBytes, writeFile } from './fileSystem';
 
 const DATABASE_URI = `${DEVICE_URI}/database.sqlite`;
@@ -30,9 +29,6 @@ async function storeDatabase(database: Database): Promise<void> {
 /** sql.js works in memory, so each commit stores the whole database before it resolves. */
 export const sqlDriver: SqlDriver = {
   async openConnection() {
-    if (getScenario().failure === 'startup') {
-      throw new Error('The database cannot be opened: failure=startup is set');
-    }
     const database = await loadDatabase();
     let isInTransaction = false;
     return {

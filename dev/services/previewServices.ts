@@ -60,7 +60,7 @@ export const previewServices: Services = {
       grantAllPermissions();
       await simulateAppSwitch();
     },
-    openUnusedAppSettings: null,
+    openUnusedAppSettings: simulateAppSwitch,
   },
   textRecognizer,
   zipArchiver,
