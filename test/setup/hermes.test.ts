@@ -1,0 +1,3 @@
+test('crypto has no randomUUID, as on the phone', () => {
+  expect(crypto.randomUUID).toBeUndefined();
+});
