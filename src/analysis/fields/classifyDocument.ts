@@ -2,8 +2,10 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { DocumentType } from '../../domain/document';
+import { selectWithin } from '../spans';
+import { isInContextOf } from '../text/labelCells';
 import type { TermConcept } from '../text/lexicon';
-import { isInRunningText } from '../text/sentences';
+import { getSentence, isInRunningText } from '../text/sentences';
 import { getTerms, type Term } from '../text/terms';
 import type { DurationTopic, ParsedText } from '../text/types';
 import { findPrintedDueDates } from './extractDueDate';
@@ -54,7 +56,16 @@ export function classifyDocument(content: ParsedText): Classification {
     contract: scoreContract(content, naming),
     other: scoreName(naming, 'otherName') + (isPlainLetter(content) ? SCORES.plainLetter : 0),
   });
-  return { type, confidence, heading, isReminder: heading?.name.concept === 'reminderName' };
+  const isReminder =
+    heading?.name.concept === 'reminderName' || (type === 'bill' && hasDunningWording(content));
+  return { type, confidence, heading, isReminder };
+}
+
+/** In a condition, the same words are the small print of an ordinary bill. */
+function hasDunningWording(content: ParsedText): boolean {
+  return getTerms(content, 'dunningWording').some(
+    (term) => !isInContextOf(content, term, ['condition']),
+  );
 }
 
 function isTillReceipt(content: ParsedText, naming: Naming): boolean {
@@ -123,11 +134,14 @@ function countLabels(content: ParsedText, concepts: TermConcept[]): number {
   ).length;
 }
 
-/** Running text without a price list, and without a period that would need a reminder. */
+/** Running text without a price list, a request to pay or a period that needs a reminder. */
 function isPlainLetter(content: ParsedText): boolean {
   return (
     SENTENCE_END.test(content.text) &&
     content.amounts.every((amount) => isInRunningText(content, amount)) &&
+    findPrintedDueDates(content).every(
+      (date) => selectWithin(content.amounts, getSentence(content, date)).length === 0,
+    ) &&
     content.durations.every(({ topic }) => UNRELATED_TOPICS.includes(topic))
   );
 }

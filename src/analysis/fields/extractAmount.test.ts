@@ -21,6 +21,12 @@ test.each([
     'Total CHF    216.20\nTotal in EUR ca    231.00',
   ],
   ['the balance rather than the cash', 'Balance    216.20\nCash       250.00\nChange      33.80'],
+  ['a total with misread digits', 'Total    2l6.2O'],
+  ['the rest after a deposit', 'Total        516.20\nAnzahlung    300.00\nEs bleiben   216.20'],
+  [
+    'the only price that a letter asks for',
+    'Für das Lager im Juli zahlen Sie bitte CHF 216.20 bis zum 31.03.2027 ein.',
+  ],
   ['an amount in a request', 'Merci de verser la somme de CHF 216.20.'],
   ['the sum of net and tax without labels', '200.00\n16.20\n216.20'],
   [

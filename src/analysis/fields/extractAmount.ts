@@ -2,7 +2,8 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 
 import type { Currency } from '../../domain/money';
 import { selectWithin } from '../spans';
-import { getContextSpans } from '../text/labelCells';
+import { getContextSpans, isInContextOf } from '../text/labelCells';
+import { isInRunningText } from '../text/sentences';
 import type { AmountMention, ParsedText } from '../text/types';
 import { findMainCurrency } from './findMainCurrency';
 import { AMOUNT_RANK, rankAmountLabel } from './rankAmountLabel';
@@ -26,8 +27,11 @@ export function extractAmount(content: ParsedText): AmountMention | null {
     }))
     // A total without decimals that is below a line item has lost digits.
     .filter(({ value, hasDecimals }) => hasDecimals || value >= highestPrice);
-  const total = findLabelledTotal(content, amounts) ?? findLargestTotal(amounts);
-  const finalTotal = total && findAdjustedTotal(amounts, total);
+  const total =
+    findLabelledTotal(content, amounts) ??
+    findLargestTotal(amounts) ??
+    findRequestedAmount(content, amounts);
+  const finalTotal = total && findAdjustedTotal(content, amounts, total);
   return finalTotal && finalTotal.value > 0 ? finalTotal : null;
 }
 
@@ -77,23 +81,54 @@ function findLargestTotal(amounts: RankedAmount[]): RankedAmount | undefined {
   return isNetPlusTax && next?.rank !== AMOUNT_RANK.unlabelled ? largest : undefined;
 }
 
+/** The only price that a sentence of a letter bills or asks for. */
+function findRequestedAmount(
+  content: ParsedText,
+  amounts: RankedAmount[],
+): RankedAmount | undefined {
+  const prices = amounts.filter(
+    (amount) =>
+      amount.currency &&
+      amount.rank !== AMOUNT_RANK.excluded &&
+      isInRunningText(content, amount) &&
+      isInContextOf(content, amount, ['billName', 'payment', 'fallsDue']) &&
+      !isInContextOf(content, amount, ['condition', 'otherTopic', 'next']),
+  );
+  const [price] = prices;
+  if (!price || prices.length > 1) return undefined;
+  const isRequest =
+    content.termsByConcept.has('billName') ||
+    content.termsByConcept.has('reminderName') ||
+    isInContextOf(content, price, ['until', 'within']);
+  return isRequest ? price : undefined;
+}
+
 /** Follows sums such as "invoice total 100, dunning fee 20, total 120" to their end. */
-function findAdjustedTotal(amounts: RankedAmount[], firstTotal: RankedAmount): RankedAmount {
+function findAdjustedTotal(
+  content: ParsedText,
+  amounts: RankedAmount[],
+  firstTotal: RankedAmount,
+): RankedAmount {
   let total = firstTotal;
-  let adjustments: number[] = [];
+  let adjustments: RankedAmount[] = [];
   for (const amount of amounts.slice(amounts.indexOf(firstTotal) + 1)) {
     if (adjustments.length > MAX_ADJUSTMENT_COUNT) break;
+    // After a named fee or deposit, the result needs no known label. After tax, it is the net amount.
+    const areNamed = adjustments.every((other) => isInContextOf(content, other, ['otherAmount']));
     const isResult =
-      amount.rank >= AMOUNT_RANK.possibleTotal &&
+      amount.rank >= (areNamed ? AMOUNT_RANK.unlabelled : AMOUNT_RANK.possibleTotal) &&
       amount.value !== total.value &&
       calculateSignedSums(adjustments).includes(amount.value - total.value);
     if (isResult) total = amount;
-    adjustments = isResult ? [] : [...adjustments, amount.value];
+    adjustments = isResult ? [] : [...adjustments, amount];
   }
   return total;
 }
 
 /** Every sum in which each value is added or subtracted, since bills often omit the minus sign. */
-function calculateSignedSums(values: number[]): number[] {
-  return values.reduce((sums, value) => sums.flatMap((sum) => [sum + value, sum - value]), [0]);
+function calculateSignedSums(amounts: AmountMention[]): number[] {
+  return amounts.reduce(
+    (sums, { value }) => sums.flatMap((sum) => [sum + value, sum - value]),
+    [0],
+  );
 }

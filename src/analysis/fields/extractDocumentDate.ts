@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../domain/dates';
-import { findCellBelow } from '../layout/neighbors';
+import { findCellAbove, findCellBelow } from '../layout/neighbors';
 import { selectWithin, sliceAfter, sliceBefore } from '../spans';
 import { getCell, getLeftLabelCells } from '../text/labelCells';
 import { getLeadingSpan, isInRunningText } from '../text/sentences';
@@ -10,9 +10,10 @@ import { DOCUMENT_NAMES } from './findHeading';
 import { selectBest } from './selectBest';
 
 const RANK = {
-  ownLabel: 7,
-  inHeading: 6,
-  dateline: 5,
+  ownLabel: 8,
+  inHeading: 7,
+  dateline: 6,
+  afterOwnName: 5,
   bareLabel: 4,
   withTime: 3,
   standalone: 2,
@@ -25,6 +26,8 @@ const PLACE =
   /(?:^|[,\t] ?)(?:\d{4,5} )?[A-ZÀ-Ü][^\d,:\t]{1,30}(?:,\s?(?:den|am|le|il|l[iì])?|\s(?:den|le|l[iì])),?\s?$/;
 /** "Basel ", "Befund vom ". */
 const TOWN_OR_TITLE = /^[A-ZÀ-Ü][a-zß-ÿ-]{2,25} (?:(?:vom|du|del) )?$/;
+/** "Nr. 17 vom ", "Prot. n. 17 del ". */
+const DOCUMENT_NUMBER = /^(?:(?:prot\.|documento) )?n[ro°]?\.? ?\S{1,20} (?:vom|du|del|of) $/i;
 const SEPARATOR = /^ [-/|·] $/;
 const TIME = /^[\s,/-]{1,3}(?:um |a |at |ore )?\d\d?[:h] ?\d\d/;
 
@@ -39,7 +42,8 @@ export function extractDocumentDate(
   return selectBest(content.dates, (date) => {
     const rank = rankDate(content, classification, date);
     // Without a label, a future date is more likely a deadline or an appointment.
-    if (date.labels.length === 0 && rank < RANK.dateline && date.value > today) return RANK.none;
+    if (date.labels.length === 0 && rank < RANK.afterOwnName && date.value > today)
+      return RANK.none;
     // A dunning letter is more recent than the bill that it quotes.
     return classification.isReminder && rank >= RANK.standalone ? Date.parse(date.value) : rank;
   });
@@ -79,11 +83,12 @@ function rankUnlabelledDate(
   date: DateMention,
 ): number {
   if (isDateOfHeading(content, classification, date)) {
-    // A letter can cite an earlier document of its own kind.
-    const isCited =
-      isInRunningText(content, date) && getCell(content, date) !== classification.heading?.cell;
-    return isCited ? RANK.relatedLabel : RANK.inHeading;
+    if (getCell(content, date).rowIndex === classification.heading?.cell.rowIndex)
+      return RANK.inHeading;
+    // Elsewhere, the name can be that of an earlier document of the same kind.
+    return isInRunningText(content, date) ? RANK.relatedLabel : RANK.afterOwnName;
   }
+  if (isPrecededBy(content, date, 'until')) return RANK.none;
   if (isDateline(content, date)) return RANK.dateline;
   if (isLineItemDate(content, date)) return RANK.none;
   // A till prints the time with the date, and so does a letter that makes an appointment.
@@ -93,7 +98,10 @@ function rankUnlabelledDate(
   const leadingSpan = getLeadingSpan(content, date);
   const [preposition] = selectTerms(content, leadingSpan, ['weekday', 'on']);
   const precedingText = content.text.slice(leadingSpan.start, (preposition ?? date).start);
-  if (!/[a-z]{3}/i.test(precedingText)) return RANK.standalone;
+  if (DOCUMENT_NUMBER.test(precedingText)) return RANK.standalone;
+  if (!/[a-z]{3}/i.test(precedingText)) {
+    return isPrecededBy(content, date, 'after') ? RANK.none : RANK.standalone;
+  }
   const isOnlyDate = content.dates.length === 1;
   return isOnlyDate && TOWN_OR_TITLE.test(precedingText) ? RANK.standalone : RANK.none;
 }
@@ -132,6 +140,9 @@ function isLineItemDate(content: ParsedText, date: DateMention): boolean {
   const row = content.rows[cell.rowIndex] ?? [];
   const lastCell = row.at(-1) ?? cell;
   if (selectWithin(content.amounts, lastCell).length === 0) return false;
-  const below = findCellBelow(content.rows, cell, 3);
-  return cell.columnIndex === 0 || (!!below && selectWithin(content.dates, below).length > 0);
+  if (cell.columnIndex === 0) return true;
+  const neighbors = [findCellBelow(content.rows, cell, 3)];
+  // The last row of a column has no label of its own.
+  if (date.labels.length === 0) neighbors.push(findCellAbove(content.rows, cell, 3));
+  return neighbors.some((neighbor) => neighbor && selectWithin(content.dates, neighbor).length > 0);
 }

@@ -8,6 +8,7 @@ test.each([
   'Fällig am      31.03.2027',
   'Scadenza\n31/03/2027',
   'Bitte überweisen Sie die Summe bis Mittwoch, 31. März 2027.',
+  'Bonifico al 31/03/2027',
   'Nous débiterons ce montant le 31.03.2027.',
   'Zahlbar bis 11.03.2027 mit 2% Skonto oder bis 31.03.2027 ohne Abzug.',
 ])('finds the printed deadline in "%s"', (text) => {
@@ -34,6 +35,8 @@ test.each([
   'Bei Zahlung innert 8 Tagen erhalten Sie 3% Skonto.',
   'Zahlungen sind bis 05.03.2027 berücksichtigt.',
   'A fee is payable 10 days after the due date.',
+  'Next payment      31.03.2027',
+  'Balance due      0.00\n01.03.2027 10:15',
   'Livraison sous 10 jours.',
   'Your refund will be paid within 10 days.',
 ])('suggests nothing for "%s"', (text) => {

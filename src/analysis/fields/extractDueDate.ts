@@ -1,9 +1,8 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { partition } from 'es-toolkit/array/partition';
 
-import { addDays, addMonths, getMonthStart, type IsoDate, isDateInRange } from '../../domain/dates';
+import type { IsoDate } from '../../domain/dates';
 import { createMention, type Mention, selectWithin, type Span } from '../spans';
-import { MAX_PAYMENT_TERM } from '../text/keywords';
 import {
   findHeaderCell,
   getContextSpans,
@@ -11,9 +10,10 @@ import {
   isInContextOf,
 } from '../text/labelCells';
 import { getLeadingSpan, getSentence, isInRunningText } from '../text/sentences';
-import { getTerms, hasTerm, isFollowedBy, isPrecededBy, selectTerms } from '../text/terms';
-import type { DateMention, DurationMention, ParsedText } from '../text/types';
+import { getTerms, hasTerm, isPrecededBy, selectTerms } from '../text/terms';
+import type { DateMention, ParsedText } from '../text/types';
 import type { Classification } from './classifyDocument';
+import { calculateTermEnds } from './paymentTerms';
 
 /** A printed deadline, or else the end of the payment term counted from `docDate`. */
 export function extractDueDate(
@@ -33,6 +33,7 @@ export function extractDueDate(
   if (printedDeadline || (type !== 'bill' && type !== null)) return printedDeadline;
   return (
     selectNetDeadline(content, calculateTermEnds(content, docDate)) ??
+    selectNetDeadline(content, findImpliedDueDates(content, docDate)) ??
     (isReminder ? null : selectNetDeadline(content, printedDates)) ??
     findImmediateDeadline(content, docDate)
   );
@@ -95,33 +96,22 @@ function isAboutPayment(content: ParsedText, span: Span): boolean {
   );
 }
 
-function calculateTermEnds(content: ParsedText, docDate: IsoDate): Mention<IsoDate>[] {
-  return content.durations
-    .filter((duration) => isPaymentTerm(content, duration))
-    .map((term) => createMention(calculateTermEnd(content, term, docDate), term))
-    .filter(({ value }) => isDateInRange(value));
-}
-
-function isPaymentTerm(content: ParsedText, duration: DurationMention): boolean {
-  const { count, unit } = duration.value;
-  if (duration.topic !== 'payment' || count > MAX_PAYMENT_TERM[unit]) return false;
-  // "Due after 30 days" is a term, but "interest is payable after 30 days" is not.
-  const isDue =
-    isPrecededBy(content, duration, 'dueDate', 1) || isFollowedBy(content, duration, 'dueDate');
-  if (isPrecededBy(content, duration, 'after') && !isDue) return false;
-  const countsFromDueDate = isFollowedBy(content, duration, 'fromDueDate', 1);
-  if (countsFromDueDate || hasTerm(content, getLeadingSpan(content, duration), 'refund'))
-    return false;
-  return unit === 'days' || isPrecededBy(content, duration, 'within');
-}
-
-function calculateTermEnd(content: ParsedText, term: DurationMention, docDate: IsoDate): IsoDate {
-  const { count, unit } = term.value;
-  if (unit === 'months') return addMonths(docDate, count);
-  if (!isFollowedBy(content, term, 'endOfMonth', 3)) return addDays(docDate, count);
-  // In "60 days end of month", trade counts 30 days as one month.
-  const termEnd = count % 30 === 0 ? addMonths(docDate, count / 30) : addDays(docDate, count);
-  return addDays(addMonths(getMonthStart(termEnd), 1), -1);
+/** A payment after `docDate` has not been made yet: "Bonifico al …", "Zahlungsdatum …". */
+function findImpliedDueDates(content: ParsedText, docDate: IsoDate): DateMention[] {
+  return content.dates.filter(
+    (date) =>
+      date.value > docDate &&
+      date.rangePosition === null &&
+      date.labels.every((label) => label === 'otherDate') &&
+      isInContextOf(content, date, ['payment', 'fallsDue']) &&
+      !isInContextOf(content, date, [
+        'next',
+        'paymentReceived',
+        'refund',
+        'termination',
+        'otherTopic',
+      ]),
+  );
 }
 
 /** "Zahlbar sofort" and "due on receipt", unless a number of days goes with it. */

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../domain/dates';
 import { MAX_WARRANTY_MONTHS } from '../../domain/document';
 import { countWholeMonths } from '../calendarDate';
-import { createMention, type Mention } from '../spans';
+import { createMention, findIndexFrom, type Mention } from '../spans';
 import { convertToMonths } from '../text/findDurations';
 import { getLeadingSpan, getSentence } from '../text/sentences';
 import { hasTerm, isFollowedBy, isPrecededBy, selectTerms } from '../text/terms';
@@ -55,7 +55,12 @@ function rankWarrantyDuration(
   const monthCount = convertToMonths(duration.value);
   if (!Number.isInteger(monthCount) || monthCount > MAX_WARRANTY_MONTHS) return RANK.none;
 
-  const isSpecial = hasTerm(content, getLeadingSpan(content, duration), 'specialWarranty');
+  const previous = content.durations[findIndexFrom(content.durations, duration.start) - 1];
+  const isSpecial = hasTerm(
+    content,
+    getLeadingSpan(content, duration, previous),
+    'specialWarranty',
+  );
   // "Within 30 days" is the time to report a defect.
   if (duration.topic === 'warranty' && !isPrecededBy(content, duration, 'within')) {
     return isSpecial || duration.value.unit === 'days' ? RANK.special : RANK.main;

@@ -19,7 +19,6 @@ const YEAR_MONTH_DAY_PATTERN = /\b(\d{4})(?<![a-z]-\d{4})[-/.](\d\d?)[-/.](\d\d?
 /** Month first in the United States, and day first elsewhere. */
 const REGIONAL_PATTERN = /\b(\d\d?)(?: ?\/ ?|-)(\d\d?)(?: ?\/ ?|-)(\d{4}|\d\d)(?!\d|[/.]\d)/g;
 
-const LETTER_O_AS_ZERO = /o(?=\d|[./]\d)(?<![a-z]o)/g;
 const US_STATE_AND_ZIP_CODE = /[a-z], [A-Z]{2} \d{5}(?:-\d{4})?$/m;
 /** Digits and a separator: what follows is the tail of a longer number. */
 const NUMBER_HEAD = /\d[./-]$/;
@@ -31,19 +30,11 @@ export function findDates(
   country: CountryCode,
   today: IsoDate,
 ): Mention<IsoDate>[] {
-  const repairedText = foldedText.replace(LETTER_O_AS_ZERO, '0');
   const candidates = [
-    ...DAY_MONTH_YEAR_PATTERNS.flatMap((pattern) =>
-      matchDates(repairedText, pattern, 'dmy', today),
-    ),
-    ...matchDates(repairedText, MONTH_DAY_YEAR_PATTERN, 'mdy', today),
-    ...matchDates(repairedText, YEAR_MONTH_DAY_PATTERN, 'ymd', today),
-    ...matchDates(
-      repairedText,
-      REGIONAL_PATTERN,
-      isMonthFirst(text, country) ? 'mdy' : 'dmy',
-      today,
-    ),
+    ...DAY_MONTH_YEAR_PATTERNS.flatMap((pattern) => matchDates(foldedText, pattern, 'dmy', today)),
+    ...matchDates(foldedText, MONTH_DAY_YEAR_PATTERN, 'mdy', today),
+    ...matchDates(foldedText, YEAR_MONTH_DAY_PATTERN, 'ymd', today),
+    ...matchDates(foldedText, REGIONAL_PATTERN, isMonthFirst(text, country) ? 'mdy' : 'dmy', today),
   ].sort((a, b) => a.start - b.start);
 
   const dates: Mention<IsoDate>[] = [];

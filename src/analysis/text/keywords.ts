@@ -50,7 +50,7 @@ export function findLabelKeyword(content: IndexedText, sentence: Span): TermConc
   const line = getCell(content, sentence);
   if (line.start !== sentence.start) return undefined;
   for (const cell of [getLeftLabelCells(content, line)[0], findHeaderCell(content, line)]) {
-    if (!cell || cell.text.length > MAX_LABEL_LENGTH || LABEL_WITH_VALUE.test(cell.text)) continue;
+    if (!cell || !isLabel(cell.text)) continue;
     const [keyword] = selectTerms(content, cell, KEYWORDS);
     if (keyword) return keyword.concept;
     if (hasTerm(content, cell, 'length')) return 'length';
@@ -61,6 +61,10 @@ export function findLabelKeyword(content: IndexedText, sentence: Span): TermConc
 export function getTopic(keyword: TermConcept | undefined): DurationTopic | null {
   if (keyword === 'length') return 'length';
   return (keyword && TOPICS_BY_KEYWORD[keyword]) ?? null;
+}
+
+function isLabel(text: string): boolean {
+  return (text.length <= MAX_LABEL_LENGTH || text.endsWith(':')) && !LABEL_WITH_VALUE.test(text);
 }
 
 /** "After delivery" and "during the minimum term" say when, unless "of 12 months" follows. */

@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 
 import type { IsoDate } from '../../domain/dates';
+import { getRightCell } from '../layout/neighbors';
 import type { Mention, Span } from '../spans';
 import { findHeaderCell, getColumnOverlap, getLeftLabelCells, hasWords } from './labelCells';
 import type { TermConcept } from './lexicon';
@@ -25,6 +26,7 @@ const DATE_LABELS: TermConcept[] = [
 const PREPOSITIONS: TermConcept[] = ['weekday', 'on', 'from', 'until'];
 /** In tokens. */
 const MAX_LABEL_GAP = 5;
+const AMOUNT_CELL = /^[€$£]?[\d']{1,7}[.,]\d\d(?: ?€)?$/;
 const RANGE_DASH = /^\s?-\s?$/;
 
 /** Gives each date the label that stands before it, to its left or over it. */
@@ -96,6 +98,8 @@ function findFinalLabel(content: IndexedText, range: Span): Term[] {
 function findHeaderLabel(content: IndexedText, date: Span): Term[] {
   const header = findHeaderCell(content, date);
   if (!header || /\d\d/.test(header.text)) return [];
+  // "Balance due" names the amount beside it, not the date under it.
+  if (AMOUNT_CELL.test(getRightCell(content.rows, header)?.text ?? '')) return [];
   const terms = selectTerms(content, header, DATE_LABELS);
   const nearest = maxBy(terms, (term) => getColumnOverlap(content, term, date));
   return nearest ? findFinalLabel(content, { start: header.start, end: nearest.end }) : [];

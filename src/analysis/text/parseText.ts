@@ -7,13 +7,13 @@ import { findDurations } from './findDurations';
 import { labelDates } from './labelDates';
 import { splitIntoSentences } from './sentences';
 import { findTerms, groupByConcept } from './terms';
-import { foldText, splitIntoTokens } from './tokens';
+import { foldText, repairDigits, splitIntoTokens } from './tokens';
 import type { IndexedText, ParsedText } from './types';
 
 /** Reads the pages once, and finds the words and values that the field extractors choose from. */
 export function parseText({ pages, country, today }: AnalysisInput): ParsedText {
   const layout = buildLayout(pages);
-  const foldedText = foldText(layout.text);
+  const foldedText = repairDigits(foldText(layout.text));
   const tokens = splitIntoTokens(foldedText);
   const terms = findTerms(tokens);
   const content: IndexedText = {

@@ -8,6 +8,7 @@ export interface Token extends Span {
 }
 
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/g;
+const LETTER_IN_NUMBER = /[ol](?<![a-z].)(?:(?=\d|[.,/]\d\d(?!\d))|(?<=[.,]\do)\b)/g;
 
 const foldCharacter = memoize((character: string): string => {
   if ('’‘´′ʼ'.includes(character)) return "'";
@@ -18,6 +19,11 @@ const foldCharacter = memoize((character: string): string => {
 /** Lower case without accents. The length stays the same, so offsets hold for both texts. */
 export function foldText(text: string): string {
   return text.replace(NON_ASCII_CHARACTER, foldCharacter).toLowerCase();
+}
+
+/** Text recognition reads 0 as "O" and 1 as "l" in dates and amounts. */
+export function repairDigits(foldedText: string): string {
+  return foldedText.replace(LETTER_IN_NUMBER, (letter) => (letter === 'o' ? '0' : '1'));
 }
 
 export function splitIntoTokens(foldedText: string): Token[] {

@@ -25,6 +25,7 @@ interface Phrases {
   // Words that are typical of a document type.
   paymentPart: PhraseList;
   checkout: PhraseList;
+  dunningWording: PhraseList;
   defect: PhraseList;
   contractWording: PhraseList;
 
@@ -75,6 +76,8 @@ interface Phrases {
   immediately: PhraseList;
   paymentReceived: PhraseList;
   instalment: PhraseList;
+  /** Marks the payment of a later bill. */
+  next: PhraseList;
   /** Money that goes to the customer. */
   refund: PhraseList;
   /** Introduces the customer's own IBAN. */
