@@ -113,7 +113,7 @@ function findAdjustedTotal(
   let adjustments: RankedAmount[] = [];
   for (const amount of amounts.slice(amounts.indexOf(firstTotal) + 1)) {
     if (adjustments.length > MAX_ADJUSTMENT_COUNT) break;
-    // After a named fee or deposit, the result needs no known label. After tax, it is the net amount.
+    // After a fee or deposit the result needs no known label. After tax it could be the net total.
     const areNamed = adjustments.every((other) => isInContextOf(content, other, ['otherAmount']));
     const isResult =
       amount.rank >= (areNamed ? AMOUNT_RANK.unlabelled : AMOUNT_RANK.possibleTotal) &&

@@ -37,6 +37,7 @@ test.each([
   'A fee is payable 10 days after the due date.',
   'Next payment      31.03.2027',
   'Balance due      0.00\n01.03.2027 10:15',
+  'Inspection next due 31.03.2027',
   'Livraison sous 10 jours.',
   'Your refund will be paid within 10 days.',
 ])('suggests nothing for "%s"', (text) => {

@@ -44,6 +44,7 @@ export function findPrintedDueDates(content: ParsedText): DateMention[] {
   const dueDates = content.dates.filter(
     (date) =>
       date.rangePosition === null &&
+      !isPrecededBy(content, date, 'next', 2) &&
       (date.labels.includes('dueDate') || isRequestedPaymentDate(content, date)),
   );
   return partition(dueDates, (date) => !isInRunningText(content, date)).flat();

@@ -4,7 +4,7 @@ export const it: Vocabulary = {
   phrases: {
     billName: `fattura, bolletta, parcella, nota d'onorario, nota di debito, avviso di pagamento,
       avviso di scadenza, richiesta di pagamento, richiesta d'acconto, conteggio, bollettino,
-      polizza di versamento, cartella di pagamento, fatt`,
+      polizza di versamento, cartella di pagamento, fatt, avviso n`,
     reminderName: `sollecito, richiamo, diffida, messa in mora, promemoria di pagamento,
       fattura insoluta, fatture insolute, fattura scaduta, fatture scadute, costituzione in mora`,
     receiptName: `scontrino, ricevuta, documento commerciale, quietanza, prova d'acquisto`,
