@@ -104,6 +104,10 @@ async function prepareScenario(arrange: (phone: TestContext) => Promise<Action>)
   return { services, runAction, oldState, newState, operationIndexes: range(operationCount) };
 }
 
+beforeAll(() => {
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
 describe.each([
   ['save', arrangeSave],
   ['delete', arrangeDelete],

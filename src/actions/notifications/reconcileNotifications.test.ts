@@ -125,7 +125,7 @@ describe('settings and permission', () => {
     const app = await createReminderTestApp();
     await saveInput(app, createBillInput({ amount: null }));
     await updateSettings(app, { language: 'de' });
-    expect(app.scheduler.pendingRequests[0]?.body).toBe('Fällig in 7 Tagen, am 5. Februar');
+    expect(app.scheduler.pendingRequests[0]?.body).toBe('Fällig in 7 Tagen, am 5.\u00a0Februar');
   });
 
   it('renames the channel in a new language', async () => {
@@ -193,6 +193,10 @@ describe('the test reminder', () => {
 });
 
 describe('failures', () => {
+  beforeEach(() => {
+    jest.spyOn(console, 'warn').mockImplementation();
+  });
+
   async function createFailingApp(
     method: 'scheduleNotification' | 'listScheduledIds' | 'registerLabels',
   ) {

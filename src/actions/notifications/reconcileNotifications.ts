@@ -78,7 +78,8 @@ export function reconcileNotifications(
   return context.notificationMutex.runExclusive(async () => {
     try {
       await runReconciliation(context, resubmitsAll);
-    } catch {
+    } catch (error) {
+      console.warn(error);
       await context.database
         .runTransaction((session) => writeSettings(session, { hasSchedulingFailed: true }))
         .catch(noop);

@@ -75,8 +75,7 @@ export async function submitNotifications(
     ...(await Promise.allSettled(obsoleteIds.map(cancelRequest))),
     ...(await Promise.allSettled(notifications.map(submitRequest))),
   ];
-  return {
-    pendingSubmissions: [...submissionsById.values()],
-    hasFailed: results.some(({ status }) => status === 'rejected'),
-  };
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) console.warn(failure.reason);
+  return { pendingSubmissions: [...submissionsById.values()], hasFailed: failure !== undefined };
 }
