@@ -47,7 +47,7 @@ export function isPdf(file: Pick<AttachmentFile, 'mime'>): boolean {
 }
 
 /** Past the limit: the first nine pages and the last, where the payment part usually is. */
-export function selectPageIndexes(pageCount: number): number[] {
+function selectPageIndexes(pageCount: number): number[] {
   if (pageCount <= MAX_PAGE_COUNT) return range(pageCount);
   return [...range(MAX_PAGE_COUNT - 1), pageCount - 1];
 }

@@ -71,7 +71,7 @@ export interface BillDetails extends PaymentDetails {
   isGenerated: boolean;
 }
 
-export interface WarrantyDetails {
+interface WarrantyDetails {
   purchaseDate: IsoDate;
   months: number;
   endDate: IsoDate;
@@ -110,14 +110,14 @@ export interface ContractDetails extends ContractTerms, ContractPeriod {
   recipientAddress: string | null;
 }
 
-export interface OtherDetails {
+interface OtherDetails {
   expiryDate: IsoDate | null;
 }
 
 export type Bill = DocumentBase & { type: 'bill'; details: BillDetails };
 export type Warranty = DocumentBase & { type: 'warranty'; details: WarrantyDetails };
 export type Contract = DocumentBase & { type: 'contract'; details: ContractDetails };
-export type OtherDocument = DocumentBase & { type: 'other'; details: OtherDetails };
+type OtherDocument = DocumentBase & { type: 'other'; details: OtherDetails };
 export type Document = Bill | Warranty | Contract | OtherDocument;
 
 /** A cancellation deadline of a renewing contract that passed, or that the user answered. */

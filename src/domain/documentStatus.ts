@@ -7,14 +7,7 @@ import {
 import { addDays, getLaterDate, type IsoDate } from './dates';
 import type { Bill, Contract, ContractPeriod, ContractTerms, Document } from './document';
 
-export const TARGET_KINDS = [
-  'due',
-  'warrantyEnd',
-  'cancelDeadline',
-  'contractEnd',
-  'expiry',
-] as const;
-export type TargetKind = (typeof TARGET_KINDS)[number];
+export type TargetKind = 'due' | 'warrantyEnd' | 'cancelDeadline' | 'contractEnd' | 'expiry';
 
 /** The date that lists, countdowns and reminders count down to. */
 export interface Target {

@@ -29,7 +29,7 @@ export interface PortableSettings {
 }
 
 /** The settings that belong to one phone. Export omits them and import keeps them. */
-export interface DeviceSettings {
+interface DeviceSettings {
   /** A persisted content URI on Android, a base64 bookmark on iOS. */
   backupDirectoryUri: string | null;
   backupDirectoryName: string | null;

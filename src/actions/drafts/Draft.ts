@@ -6,12 +6,12 @@ import type { DraftFile } from '../capture/draftFiles';
 import type { CaptureNotice } from '../capture/prepareFiles';
 
 /** Words on a page. `pageIndex` is an index within the file. */
-export interface PageMark extends PageLocation {
+interface PageMark extends PageLocation {
   localUri: string;
 }
 
 /** Where a pre-filled value came from. `history` is an earlier document of the same sender. */
-export interface FieldSource {
+interface FieldSource {
   kind: 'qr' | 'text' | 'history';
   mark: PageMark | null;
 }

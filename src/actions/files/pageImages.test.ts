@@ -24,3 +24,10 @@ test('renders a page again after the system has emptied the cache', async () => 
   await fileSystem.deletePath(getPageCacheRootUri(fileSystem));
   expect(readFakeImage(fileSystem, await getUri()).lines).toEqual(['Page 2']);
 });
+
+test('does not open a locked PDF again', async () => {
+  const context = await createTestContext();
+  const { files } = await captureFiles(context, [createFakePdf([{}], { isLocked: true })]);
+  const rendering = getPageImageUri(context, { file: files[0], pageIndex: 0 }, 'thumbnail');
+  await expect(rendering).rejects.toThrow('pageCount 0');
+});

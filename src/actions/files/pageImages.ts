@@ -31,6 +31,8 @@ export async function getPageImageUri(
   page: Page,
   size: PageImageSize,
 ): Promise<string> {
+  // Up to Android 8.1, one failed attempt to open a PDF makes all later ones fail too.
+  if (page.file.pageCount === 0) throw new Error(`${page.file.localUri} has pageCount 0`);
   if (size === 'full' && !isPdf(page.file)) return page.file.uri;
 
   const { fileSystem } = context.services;
