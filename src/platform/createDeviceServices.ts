@@ -1,3 +1,4 @@
+import { FileDigest } from '../../modules/file-digest';
 import type { Services } from '../services/Services';
 import { appLifecycle } from './appLifecycle';
 import { authenticator } from './authenticator';
@@ -34,7 +35,7 @@ export function createDeviceServices(): Services {
     dateTimePicker: createDateTimePicker(),
     deviceInfo,
     filePicker,
-    fileSystem,
+    fileSystem: { ...fileSystem, calculateSha256: (uri) => FileDigest.calculateSha256(uri) },
     haptics,
     imageProcessor,
     incomingFiles: createIncomingFiles(),

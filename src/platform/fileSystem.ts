@@ -11,7 +11,7 @@ export function getFileName(uri: string): string {
   return Paths.basename(uri);
 }
 
-export const fileSystem: FileSystem = {
+export const fileSystem: Omit<FileSystem, 'calculateSha256'> = {
   documentDirectoryUri: removeTrailingSlash(Paths.document.uri),
   cacheDirectoryUri: removeTrailingSlash(Paths.cache.uri),
 
@@ -55,8 +55,6 @@ export const fileSystem: FileSystem = {
       handle.close();
     }
   },
-
-  calculateSha256: async (uri) => new File(uri).digest('SHA-256'),
 
   getFreeBytes: async () => Paths.availableDiskSpace,
 };
