@@ -20,7 +20,7 @@ test('a QR-bill PDF becomes a reminder, survives a restart and ends in History',
 
   await app.pickFile('Import a file', await createSampleFile('electricity'));
   await expect(app.findControl('Amount', 'textbox')).toHaveValue('120.50');
-  await expect(app.findControl('IBAN', 'textbox')).toHaveValue(formatIban(ALPENSTROM.iban));
+  await expect(app.findControl('IBAN', 'textbox')).toHaveValue(formatIban(ALPENSTROM.qrIban));
   await expect(app.findText('from QR')).toBeVisible();
   await app.fillField('Title', 'Electricity');
   await app.pressControl('Save');

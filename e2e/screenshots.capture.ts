@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { AppDriver } from './support/AppDriver';
 import { ALL_TOURS } from './tours/allTours';
@@ -27,6 +27,7 @@ for (const { language, tours, viewport, insets } of VARIANTS) {
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
       await runTour(new AppDriver(page, language), tour, async (stateName, colorScheme) => {
+        await expect(page.locator('[aria-hidden=true][aria-busy=true]')).toHaveCount(0);
         await page.waitForTimeout(SETTLE_MILLISECONDS);
         await page.screenshot({
           path: `screenshots/${language}-${viewport.width}-${colorScheme}/${tour.name}-${stateName}.png`,

@@ -77,7 +77,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  // No flexShrink: with it, Yoga ignores the flexBasis of a row's only flexible child.
+  texts: { flexGrow: 1, flexBasis: 190 },
   actions: {
     maxWidth: '100%',
     flexDirection: 'row',

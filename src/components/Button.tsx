@@ -18,6 +18,8 @@ interface ButtonProps {
   variant?: ButtonVariant;
   icon?: LucideIcon;
   isBusy?: boolean;
+  /** For a button that is only as wide as its label. */
+  isFitted?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,6 +36,7 @@ export function Button({
   variant = 'primary',
   icon,
   isBusy = false,
+  isFitted = false,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
@@ -56,7 +59,7 @@ export function Button({
       accessibilityLabel={label}
       aria-busy={isBusy}
       onPress={runOnce}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], isFitted && styles.fitted, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isBusy && icon && <Icon icon={icon} color={color} />}
@@ -74,10 +77,11 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.pill,
   },
+  fitted: { paddingHorizontal: 22 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surfaceMuted },
   destructive: { backgroundColor: colors.danger },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
 import { TEXT_PRESETS } from '../theme/typography';
-import { useTextWidth } from '../theme/useTextWidth';
+import { useTextWidth } from '../theme/windowSize';
 import { Text } from './Text';
 
 /** The screen's margins, a card's padding and a unit of three letters. */

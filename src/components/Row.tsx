@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
+import { Badge, type BadgeProps } from './Badge';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -19,7 +20,7 @@ export interface RowProps {
   /** Shows `icon` on a tinted tile. */
   tone?: Tone;
   /** Shown after the title. */
-  badge?: ReactNode;
+  badge?: BadgeProps;
   /** Replaces the chevron of a pressable row. */
   accessory?: ReactNode;
   onPress?: PressHandler;
@@ -54,7 +55,7 @@ export function Row({
             >
               {title}
             </Text>
-            {badge}
+            {badge && <Badge {...badge} />}
           </View>
           {value !== undefined && (
             <Text color="textSecondary" style={styles.shrinking}>
@@ -87,7 +88,7 @@ export function Row({
     <Touchable
       role={role}
       aria-checked={isChecked}
-      accessibilityLabel={[title, value, subtitle, error].filter(Boolean).join(', ')}
+      accessibilityLabel={[title, badge?.label, value, subtitle, error].filter(Boolean).join(', ')}
       feedback="highlight"
       onPress={onPress}
       style={styles.row}

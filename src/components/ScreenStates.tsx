@@ -74,7 +74,7 @@ export function QueryFallback({ query }: { query: PendingQuery }): ReactNode {
       title={t('common.loadFailedTitle')}
       message={t('common.loadFailedMessage')}
     >
-      <Button label={t('common.retry')} onPress={query.refetch} />
+      <Button isFitted label={t('common.retry')} onPress={query.refetch} />
     </EmptyState>
   );
 }

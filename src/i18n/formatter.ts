@@ -17,6 +17,9 @@ const DAY_STYLES = {
 /** Systems differ in whether they write "Wed, 6 Jan" or "Wed 6 Jan". */
 const COMMA_AFTER_ENGLISH_WEEKDAY = /^([A-Z][a-z]{2}|\w+day),(?= \d)/;
 
+/** A line that ends in the "6." of "6. Januar" reads as a finished sentence. */
+const SPACE_AFTER_ORDINAL_DAY = /(\d\.) /;
+
 type DayStyle = keyof typeof DAY_STYLES;
 type MonthStyle = 'narrow' | 'short' | 'long';
 
@@ -47,7 +50,10 @@ export function createFormatter(languageTag: string): Formatter {
       (key: Key) => new Intl.DateTimeFormat(languageTag, { ...getOptions(key), timeZone: 'UTC' }),
     );
     return (isoText, key) =>
-      getFormat(key).format(new Date(isoText)).replace(COMMA_AFTER_ENGLISH_WEEKDAY, '$1');
+      getFormat(key)
+        .format(new Date(isoText))
+        .replace(COMMA_AFTER_ENGLISH_WEEKDAY, '$1')
+        .replace(SPACE_AFTER_ORDINAL_DAY, '$1\u00a0');
   }
 
   const formatDate = defineDateFormat((style: DayStyle) => ({

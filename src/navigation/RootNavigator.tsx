@@ -18,6 +18,7 @@ import { AboutScreen } from '../screens/settings/AboutScreen';
 import { CountryScreen } from '../screens/settings/CountryScreen';
 import { DefaultRemindersScreen } from '../screens/settings/DefaultRemindersScreen';
 import { ReminderCheckScreen } from '../screens/settings/ReminderCheckScreen';
+import { useTheme } from '../theme/useTheme';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -26,13 +27,13 @@ const Stack = createNativeStackNavigator<RootParams>();
 /** No screen is a native modal, which would cover the app's sheets, toasts and lock screen. */
 export function RootNavigator(): ReactNode {
   const { onboarded } = useSettings();
+  const statusBarStyle = useTheme().scheme === 'dark' ? 'light' : 'dark';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
       {onboarded ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Screen name="Scanner" component={ScannerScreen} />
           <Stack.Screen name="Analysis" component={AnalysisScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
           <Stack.Screen name="Pages" component={PagesScreen} />
@@ -42,8 +43,9 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="ReminderCheck" component={ReminderCheckScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
-          {/* These screens use horizontal drags, so only a swipe from the edge goes back. */}
-          <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+          {/* These are dark in both themes. They use drags, so only a swipe from the edge goes back. */}
+          <Stack.Group screenOptions={{ statusBarStyle: 'light', fullScreenGestureEnabled: false }}>
+            <Stack.Screen name="Scanner" component={ScannerScreen} />
             <Stack.Screen name="Crop" component={CropScreen} />
             <Stack.Screen name="PageViewer" component={PageViewerScreen} />
           </Stack.Group>

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -17,7 +18,7 @@ interface AppLock {
 
 export function useAppLock(): AppLock {
   const { t } = useLocale();
-  const { authenticator, clock } = useServices();
+  const { appLifecycle, authenticator, clock } = useServices();
   const { appLockOn } = useSettings();
   const [isLocked, setIsLocked] = useState(appLockOn);
   const [isInBackground, setIsInBackground] = useState(false);
@@ -56,6 +57,12 @@ export function useAppLock(): AppLock {
   useEffect(() => {
     authenticator.setAppSwitcherProtection(appLockOn).catch(console.warn);
   }, [appLockOn, authenticator]);
+
+  // Android Back must not reach the screens under the lock.
+  useEffect(
+    () => (isLocked ? appLifecycle.subscribeToBackPress(noop) : undefined),
+    [appLifecycle, isLocked],
+  );
 
   return { isUnlocked: !isLocked && !(appLockOn && isInBackground), unlockApp };
 }

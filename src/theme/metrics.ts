@@ -21,6 +21,3 @@ export const FLOATING_SHADOW = '0 6px 20px rgba(14, 15, 18, 0.22)';
 export const SOFT_SHADOW = '0 8px 24px rgba(14, 15, 18, 0.1)';
 
 export const MOTION_MILLISECONDS = 220;
-
-/** From this height on, a screen has room for a large picture beside its main content. */
-export const TALL_WINDOW_HEIGHT = 780;

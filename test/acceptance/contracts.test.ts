@@ -95,7 +95,7 @@ describe('terms', () => {
   test('Detail says when a weekend moves the last notice date', async () => {
     await launchApp({ documents: [GYM_CONTRACT] });
 
-    await pressButton('Gym membership, Contract, Notice must arrive by 29 Jan');
+    await pressButton('Gym membership, Notice must arrive by 29 Jan');
 
     expect(screen.getByText('31 January is a Sunday')).toBeVisible();
   });
@@ -144,8 +144,8 @@ describe('the deadline', () => {
   }
 
   test.each([
-    ['Cancelled', /, Cancelled$/],
-    ['Kept, stop reminding me', /, Kept$/],
+    ['Cancelled', /, Cancelled, Contract$/],
+    ['Kept, stop reminding me', /, Kept, Contract$/],
   ])('"%s" moves the contract to History without reminders', async (decision, expectedLabel) => {
     const services = await decideContract(decision);
 
@@ -158,7 +158,7 @@ describe('the deadline', () => {
     await decideContract('Kept, Remind me before the next deadline.');
 
     expect(listRows()).toEqual([expect.stringContaining('Notice must arrive by 31 Jan 2028')]);
-    expect(await readHistory()).toEqual([expect.stringMatching(/, Kept$/)]);
+    expect(await readHistory()).toEqual([expect.stringMatching(/, Kept, Contract$/)]);
   });
 
   test('Undo after "Kept" restores the deadline and removes the record', async () => {
@@ -176,7 +176,7 @@ describe('the deadline', () => {
     await leaveAndReturn(services, '2027-02-01T08:00');
 
     expect(listRows()).toEqual([expect.stringContaining('Notice must arrive by 31 Jan 2028')]);
-    expect(await readHistory()).toEqual([expect.stringMatching(/, Deadline missed$/)]);
+    expect(await readHistory()).toEqual([expect.stringMatching(/, Deadline missed, Contract$/)]);
   });
 });
 

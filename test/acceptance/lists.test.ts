@@ -67,10 +67,10 @@ describe('Folders', () => {
     await openFolders();
 
     for (const label of [
-      'Warranties, 1 document',
-      'Bills, 2 documents',
-      'Contracts, 0 documents',
-      'Others, 0 documents',
+      /^Warranties, .*, 1 document$/,
+      /^Bills, .*, 2 documents$/,
+      /^Contracts, .*, 0 documents$/,
+      /^Others, .*, 0 documents$/,
     ]) {
       expect(getButton(label)).toBeVisible();
     }

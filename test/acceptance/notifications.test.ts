@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createBillInput, createWarrantyInput } from '../factories';
 import { createFakePdf } from '../fakes/fakeFiles';
 import {
+  createLoggedError,
   createQrBillPage,
   enterManually,
   getField,
@@ -154,7 +155,7 @@ describe('a scheduling failure', () => {
     const services = await launchApp();
     const scheduling = jest
       .spyOn(services.notificationScheduler, 'scheduleNotification')
-      .mockRejectedValue(new Error('scheduleNotification failed'));
+      .mockRejectedValue(createLoggedError('scheduleNotification failed'));
     await importFile(services, createFakePdf([createQrBillPage()]));
     await pressButton('Save');
     await pressButton('Back');

@@ -157,7 +157,7 @@ describe('a dunning letter', () => {
     expect(getButton('Page 2 of 2')).toBeVisible();
 
     await pressButton('Back');
-    expect(listRows()).toEqual(['Electricity, Bill, CHF 140.50, Due 19 Jan, in 10 days']);
+    expect(listRows()).toEqual(['Electricity, CHF 140.50, Due 19 Jan, in 10 days, Bill']);
   });
 
   test('Save without a choice adds a second bill', async () => {

@@ -196,8 +196,8 @@ test('"Paid automatically" marks each period paid on its date', async () => {
 
   expect(listDueDates()).toEqual(['20 Mar']);
   expect(await readHistory()).toEqual([
-    expect.stringMatching(/20 Feb, Paid$/),
-    expect.stringMatching(/20 Jan, Paid$/),
+    expect.stringMatching(/20 Feb, Paid, Bill$/),
+    expect.stringMatching(/20 Jan, Paid, Bill$/),
   ]);
 });
 

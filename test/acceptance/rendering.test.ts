@@ -48,7 +48,7 @@ describe('with 10,000 documents', () => {
 
   async function openBillFolder() {
     await openTab('Folders');
-    await pressButton(/^Bills, 10.?000 documents/);
+    await pressButton(/^Bills, .*, 10.?000 documents/);
   }
 
   test.each([

@@ -39,7 +39,7 @@ describe('a change applies at once', () => {
     await chooseOption('Language', 'Deutsch');
 
     expect(getTitle()).toBe('Einstellungen');
-    expect(notificationScheduler.pendingRequests[0].body).toContain('5. Februar');
+    expect(notificationScheduler.pendingRequests[0].body).toMatch(/5\.\sFebruar/);
   });
 
   test('the theme, to the screens and to system views', async () => {

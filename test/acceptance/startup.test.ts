@@ -74,7 +74,7 @@ test('a bill that is imported after onboarding survives a restart', async () => 
 
   await restartApp(services);
 
-  expect(listRows()).toEqual(['Electricity, Bill, CHF 120.50, Due 5 Feb, in 27 days']);
+  expect(listRows()).toEqual(['Electricity, CHF 120.50, Due 5 Feb, in 27 days, Bill']);
 });
 
 describe('a startup failure', () => {

@@ -33,7 +33,7 @@ describe('Mark done', () => {
     await swipeRow('Electricity', 'Mark done');
 
     expect(listRows()).toEqual([]);
-    expect(await readHistory()).toEqual(['Electricity, Bill, CHF 120.50, 9 Jan, Paid']);
+    expect(await readHistory()).toEqual(['Electricity, CHF 120.50, 9 Jan, Paid, Bill']);
     expect(listNotificationTimes(services)).toEqual([]);
   });
 
@@ -67,7 +67,7 @@ test('Archive moves a document to History and cancels its notifications', async 
   await chooseCommand('Archive');
   await pressButton('Back');
 
-  expect(await readHistory()).toEqual([expect.stringMatching(/, Archived$/)]);
+  expect(await readHistory()).toEqual([expect.stringMatching(/, Archived, Bill$/)]);
   expect(listNotificationTimes(services)).toEqual([]);
 });
 
@@ -167,7 +167,7 @@ describe('a date that passes', () => {
     await triggerRefresh(services);
 
     expect(listRows()).toEqual([]);
-    expect(await readHistory()).toEqual([expect.stringMatching(/, Expired$/)]);
+    expect(await readHistory()).toEqual([expect.stringMatching(/, Expired, Warranty$/)]);
   });
 
   test('leaves an unpaid bill under Overdue, and in History as "Unpaid"', async () => {
@@ -176,7 +176,7 @@ describe('a date that passes', () => {
     await leaveAndReturn(services, '2027-02-08T08:00');
 
     expect(getGroupHeading('Electricity')).toBe('Overdue');
-    expect(await readHistory()).toEqual([expect.stringMatching(/, Unpaid$/)]);
+    expect(await readHistory()).toEqual([expect.stringMatching(/, Unpaid, Bill$/)]);
   });
 
   test('leaves no trace when a wrong clock is corrected', async () => {

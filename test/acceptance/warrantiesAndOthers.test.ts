@@ -95,10 +95,10 @@ describe('a bill that is also a receipt', () => {
     await pressButton('Save');
     await restartApp(services);
 
-    await pressButton(`Bicycle, ${deletedType}`);
+    await pressButton(new RegExp(`^Bicycle, .*, ${deletedType}$`));
     await chooseCommand('Delete');
     await pressButton('Delete');
-    await pressButton(`Bicycle, ${remainingType}`);
+    await pressButton(new RegExp(`^Bicycle, .*, ${remainingType}$`));
     await pressButton('Share the original');
 
     expect(services.sharing.sharedFiles).toMatchObject([{ bytes: RECEIPT_PDF.bytes }]);
@@ -123,6 +123,6 @@ describe('a passport', () => {
     await openTab('Folders');
     await pressButton('Others');
 
-    expect(listRows()).toEqual(['Passport, Other, No date']);
+    expect(listRows()).toEqual(['Passport, No date, Other']);
   });
 });

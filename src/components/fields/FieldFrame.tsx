@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { createStyles } from '../../theme/useTheme';
+import { Badge, type BadgeProps } from '../Badge';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -12,7 +13,7 @@ export interface FieldFrameProps {
   label: string;
   error?: string;
   /** Shown opposite the label. */
-  badge?: ReactNode;
+  badge?: BadgeProps;
   isFocused?: boolean;
   children: ReactNode;
 }
@@ -43,7 +44,7 @@ export function FieldFrame({
         >
           {label}
         </Text>
-        <View style={styles.badge}>{badge}</View>
+        <View style={styles.badge}>{badge && <Badge {...badge} />}</View>
       </View>
       {children}
       {hasError && (

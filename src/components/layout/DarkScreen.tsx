@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { DARK_THEME } from '../../theme/colors';
@@ -8,10 +6,8 @@ import { Screen } from './Screen';
 
 /** A screen around a camera or a page, which is dark in both themes. */
 export function DarkScreen({ children }: { children: ReactNode }): ReactNode {
-  const isFocused = useIsFocused();
   return (
     <ThemeContext value={DARK_THEME}>
-      {isFocused && <StatusBar style="light" />}
       <Screen>{children}</Screen>
     </ThemeContext>
   );

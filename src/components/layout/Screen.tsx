@@ -30,6 +30,8 @@ export function ScrollContent({ children, paddingBottom }: ScrollContentProps): 
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
+      // Lets a hardware keyboard scroll content that holds no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         CONTENT_STYLE,

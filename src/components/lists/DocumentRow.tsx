@@ -6,7 +6,7 @@ import type { DocumentSummary } from '../../domain/listEntries';
 import { useLocale } from '../../i18n/useLocale';
 import type { Tone } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
-import { useIsStackedLayout } from '../../theme/useTextWidth';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../theme/windowSize';
 import { createStyles } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -47,15 +47,16 @@ export function DocumentRow({
   const styles = useStyles();
   const { t, formatMoney } = useLocale();
   const isStacked = useIsStackedLayout();
+  const titleVariant = useIsNarrowLayout() ? 'label' : 'bodyStrong';
   const { type, title, amount, currency } = document;
   const money = amount !== null && currency !== null ? formatMoney(amount, currency) : null;
   const sentence = [
     title,
-    t(`common.type.${type}`),
     money,
     subtitle,
     status?.label,
     excerpt,
+    t(`common.type.${type}`),
     hasUnseenReminder && t('lists.newReminder'),
   ];
 
@@ -79,14 +80,15 @@ export function DocumentRow({
           <View style={!isStacked && styles.line}>
             <HighlightedText
               terms={terms}
-              variant="bodyStrong"
-              numberOfLines={2}
+              variant={titleVariant}
+              // A single word is shortened rather than broken in two.
+              numberOfLines={isStacked || title.includes(' ') ? 2 : 1}
               style={!isStacked && styles.leading}
             >
               {title}
             </HighlightedText>
             {money !== null && (
-              <Text variant="bodyStrong" isTabular>
+              <Text variant={titleVariant} isTabular>
                 {money}
               </Text>
             )}
@@ -136,7 +138,8 @@ const useStyles = createStyles(({ colors }) => ({
   },
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  leading: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  // No flexShrink: with it, Yoga ignores the flexBasis of a row's only flexible child.
+  leading: { flexGrow: 1, flexBasis: 88, minWidth: 0 },
   unseenMark: {
     position: 'absolute',
     top: -7,

@@ -96,6 +96,8 @@ const styles = StyleSheet.create({
     right: SCREEN_MARGIN,
     flexDirection: 'row',
     borderRadius: RADII.banner,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: DARK_THEME.colors.control,
     backgroundColor: DARK_THEME.colors.border,
     boxShadow: FLOATING_SHADOW,
   },

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   cancelAnimation,
   useAnimatedStyle,
@@ -14,16 +14,17 @@ import { fitInto } from '../../domain/cropping';
 import { PAPER_COLORS } from '../../theme/colors';
 import { RADII, SOFT_SHADOW, SPACING } from '../../theme/metrics';
 import { createStyles } from '../../theme/useTheme';
+import { useHeightClass } from '../../theme/windowSize';
 import { getPageProportions, PageImage } from '../pages/PageImage';
 
 const SWEEP_MILLISECONDS = 1400;
 const GLOW_HEIGHT = 56;
-const WINDOW_HEIGHT_SHARE = 0.33;
+const PAGE_HEIGHTS = { short: 100, medium: 190, tall: 280 };
 
 /** The page that is being read, under a moving line. `page` is absent while it is prepared. */
 export function ScanningPage({ page }: { page: Page | undefined }): ReactNode {
   const styles = useStyles();
-  const maxEdge = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  const maxEdge = PAGE_HEIGHTS[useHeightClass()];
   const size = fitInto(getPageProportions(page), { width: maxEdge, height: maxEdge });
   const travel = Math.max(size.height - GLOW_HEIGHT, 0);
 

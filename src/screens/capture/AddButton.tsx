@@ -13,6 +13,7 @@ export function AddButton({ manualType }: { manualType?: DocumentType }): ReactN
   const { openCapture } = useCapture();
   return (
     <Button
+      isFitted
       icon={Plus}
       label={t('common.add')}
       onPress={() => openCapture(NEW_DOCUMENT, manualType)}

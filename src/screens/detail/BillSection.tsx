@@ -13,7 +13,7 @@ import type { Bill } from '../../domain/document';
 import { formatIban, formatReference } from '../../domain/paymentCodes';
 import { useLocale } from '../../i18n/useLocale';
 import { SPACING } from '../../theme/metrics';
-import { usePaymentCodeStyle } from '../../theme/useTextWidth';
+import { usePaymentCodeStyle } from '../../theme/windowSize';
 
 /** Copies `value`. `text` is its form in groups, for an IBAN or reference. */
 function CopyableField({

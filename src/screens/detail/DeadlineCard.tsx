@@ -103,5 +103,6 @@ export function DeadlineCard({ document }: { document: Document }): ReactNode {
 
 const styles = StyleSheet.create({
   captionLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  // No flexShrink: with it, Yoga ignores the flexBasis of a row's only flexible child.
+  caption: { flexGrow: 1, flexBasis: 120 },
 });

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
@@ -10,7 +9,7 @@ import type { FolderStatistics } from '../../domain/listEntries';
 import { useToday } from '../../hooks/appState';
 import { useLocale } from '../../i18n/useLocale';
 import { RADII, SPACING } from '../../theme/metrics';
-import { useIsStackedLayout } from '../../theme/useTextWidth';
+import { useIsStackedLayout } from '../../theme/windowSize';
 import { createStyles } from '../../theme/useTheme';
 
 const EMPTY_FOLDER: FolderStatistics = { documentCount: 0, overdueCount: 0, nextDate: null };
@@ -43,23 +42,25 @@ export function FolderTile({
     <Touchable
       accessibilityLabel={[
         name,
-        t('common.documents', { count: documentCount }),
         describeNextDate(),
+        t('common.documents', { count: documentCount }),
       ].join(', ')}
       feedback="highlight"
       onPress={onPress}
       style={[styles.tile, isStacked && styles.fullWidth]}
     >
-      <View style={styles.top}>
-        <IconTile icon={TYPE_ICONS[type]} tone={type} size={44} />
-        <Text variant={documentCount < 1000 ? 'largeTitle' : 'title'}>{documentCount}</Text>
-      </View>
-      <Text variant="bodyStrong">{name}</Text>
+      <IconTile icon={TYPE_ICONS[type]} tone={type} size={44} />
+      <Text variant="bodyStrong" style={styles.name}>
+        {name}
+      </Text>
       <Text
         variant={overdueCount > 0 ? 'captionStrong' : 'caption'}
         color={overdueCount > 0 ? 'danger' : 'textSecondary'}
       >
         {describeNextDate()}
+      </Text>
+      <Text variant={documentCount < 100 ? 'largeTitle' : 'title'} style={styles.count}>
+        {documentCount}
       </Text>
     </Touchable>
   );
@@ -74,10 +75,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   fullWidth: { flexBasis: '100%' },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    marginBottom: SPACING.xxl,
-  },
+  name: { marginTop: SPACING.xxl },
+  count: { position: 'absolute', top: SPACING.lg, right: SPACING.lg },
 }));

@@ -3,6 +3,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Scale from 'lucide-react-native/icons/scale';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import {
@@ -53,6 +54,7 @@ export function LetterForm({ contract }: { contract: Contract }): ReactNode {
   async function sendLetter(sendPdf: (uri: string) => Promise<void>): Promise<void> {
     if (parties.senderAddress.trim() === '' || parties.recipientAddress.trim() === '') {
       setShowsErrors(true);
+      AccessibilityInfo.announceForAccessibility(t('letter.addressRequired'));
       return scrollRef.current?.scrollTo({ y: 0 });
     }
     await rememberParties(context, contract.id, parties);

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Scale from 'lucide-react-native/icons/scale';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -13,19 +13,26 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
-import { SPACING, TALL_WINDOW_HEIGHT } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
+import { useHeightClass } from '../../theme/windowSize';
 import { useArchiveImport } from '../backup/useArchiveImport';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useLocale();
   const { pickAndImport } = useArchiveImport();
-  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const heightClass = useHeightClass();
   return (
     <Screen>
       <ScrollContent paddingBottom={0}>
         <View style={styles.content}>
-          <DocumentsIllustration scale={isTall ? 1 : 0.6} />
-          <Text role="heading" variant="largeTitle" align="center">
+          {heightClass !== 'short' && (
+            <DocumentsIllustration scale={heightClass === 'tall' ? 1 : 0.55} />
+          )}
+          <Text
+            role="heading"
+            variant={heightClass === 'short' ? 'title' : 'largeTitle'}
+            align="center"
+          >
             {t('onboarding.headline')}
           </Text>
           <RowGroup inset="tile">

@@ -40,7 +40,7 @@ function CornerHandle({ name, position, size, onMove }: CornerHandleProps): Reac
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         accessibilityLabel={t(`pages.corner.${name}`)}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -31,6 +31,7 @@ function RotatedImage({
   degrees: number;
   size: Size;
 }): ReactNode {
+  const { t } = useLocale();
   const unrotated = rotateSize(size, degrees);
   const position = {
     left: (size.width - unrotated.width) / 2,
@@ -39,7 +40,7 @@ function RotatedImage({
   return (
     <Image
       source={uri}
-      alt=""
+      alt={t('pages.photo')}
       cachePolicy="memory"
       style={{
         position: 'absolute',

@@ -28,11 +28,15 @@ interface PageImageProps {
 /** Decorative: the control around it carries the label. A page that cannot be shown is an icon. */
 export function PageImage({ page, size, contentFit = 'cover', style }: PageImageProps): ReactNode {
   const styles = useStyles();
-  const { data: uri, isError } = usePageImageUri(page, size);
+  const { data: uri, isError, isPending } = usePageImageUri(page, size);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const hasFailed = isError || uri === failedUri;
   return (
-    <View aria-hidden style={[styles.frame, hasFailed && styles.fallback, style]}>
+    <View
+      aria-hidden
+      aria-busy={isPending}
+      style={[styles.frame, hasFailed && styles.fallback, style]}
+    >
       {hasFailed && (
         <Icon
           icon={page.file.pageCount === 0 ? FileLock : ImageOff}

@@ -23,8 +23,9 @@ import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useLocale } from '../../i18n/useLocale';
 import { PAPER_COLORS } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
+import { useHeightClass } from '../../theme/windowSize';
 
-const CODE_SIZE = 184;
+const CODE_SIZES = { short: 132, medium: 168, tall: 184 };
 
 /** `returned`: the user has been to another app, where they may have paid. */
 export type PayOutcome = 'returned' | 'addSlip';
@@ -36,10 +37,11 @@ function CopyRow({ title, text }: { title: string; text: string }): ReactNode {
 
 function PaymentCode({ payload }: { payload: string }): ReactNode {
   const { t } = useLocale();
+  const size = CODE_SIZES[useHeightClass()];
   const svg = useMemo(() => renderSwissQrCode(payload), [payload]);
   return (
     <View accessible role="img" accessibilityLabel={t('pay.code')} style={styles.code}>
-      <SvgXml xml={svg} width={CODE_SIZE} height={CODE_SIZE} />
+      <SvgXml xml={svg} width={size} height={size} />
     </View>
   );
 }

@@ -10,7 +10,7 @@ import {
   normalizeReference,
 } from '../../domain/paymentCodes';
 import { useLocale } from '../../i18n/useLocale';
-import { usePaymentCodeStyle } from '../../theme/useTextWidth';
+import { usePaymentCodeStyle } from '../../theme/windowSize';
 import { AmountField } from './AmountField';
 import { FormDateField } from './fields/FormDateField';
 import { FormOptionRow, FormSwitchRow } from './fields/FormRows';

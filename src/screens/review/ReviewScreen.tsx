@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState, type ReactNode, type RefObject } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { isStaged } from '../../actions/capture/draftFiles';
 import type { Draft } from '../../actions/drafts/Draft';
@@ -21,7 +21,8 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraft } from '../../hooks/useDrafts';
 import { useLocale } from '../../i18n/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
-import { SCREEN_MARGIN, SPACING, TALL_WINDOW_HEIGHT } from '../../theme/metrics';
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { useHeightClass } from '../../theme/windowSize';
 import { useDraftFiles } from '../pages/useDraftFiles';
 import { DocumentFields } from './DocumentFields';
 import { MatchBanner } from './MatchBanner';
@@ -74,7 +75,7 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactNode {
   const { addPages } = useDraftFiles(draftId);
   const { scrollRef, contentRef, scrollToFirstError } = useErrorScrolling(review.fieldViews);
   // On a short screen, the page and the keyboard together would leave no room for a field.
-  const pinsPreview = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const pinsPreview = useHeightClass() === 'tall';
   const preview = draft.files.length > 0 && <PagePreview files={draft.files} />;
   const itemCount = draft.items.length;
 

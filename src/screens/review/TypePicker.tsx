@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Badge } from '../../components/Badge';
+import { Badge, type BadgeProps } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { SectionHeader } from '../../components/layout/Section';
 import { Text } from '../../components/Text';
@@ -12,7 +12,7 @@ import { TYPE_ICONS } from '../../components/typeIcons';
 import { DOCUMENT_TYPES } from '../../domain/document';
 import { useLocale } from '../../i18n/useLocale';
 import { RADII, SPACING } from '../../theme/metrics';
-import { useIsStackedLayout } from '../../theme/useTextWidth';
+import { useIsStackedLayout } from '../../theme/windowSize';
 import { createStyles, useTheme } from '../../theme/useTheme';
 import { FieldAnchor, useField } from './fields/useField';
 import { useReview } from './ReviewContext';
@@ -26,16 +26,20 @@ export function TypePicker(): ReactNode {
   const { typeSuggested, typeConfidence } = useReview().origin;
   const { value, error, badge, setValue } = useField('type');
   const percentage = Math.round((typeConfidence ?? 0) * 100);
-  const suggestionBadge = value !== null && value === typeSuggested && (
-    <Badge icon={Sparkles} tone="link" label={t('review.suggested', { percentage })} />
-  );
+  const isSuggested = value !== null && value === typeSuggested;
+  const shownBadge: BadgeProps | undefined = isSuggested
+    ? { icon: Sparkles, tone: 'link', label: t('review.suggested', { percentage }) }
+    : badge;
 
   return (
     <FieldAnchor name="type">
       <View style={styles.container}>
         {typeConfidence !== null && (
           <View style={styles.header}>
-            <SectionHeader title={t('fields.type')} accessory={suggestionBadge || badge} />
+            <SectionHeader
+              title={t('fields.type')}
+              accessory={shownBadge && <Badge {...shownBadge} />}
+            />
           </View>
         )}
         <View role="radiogroup" accessibilityLabel={t('fields.type')} style={styles.options}>
@@ -87,7 +91,8 @@ const useStyles = createStyles(({ colors }) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
     flexGrow: 1,
-    flexBasis: '20%',
+    minWidth: '20%',
+    paddingHorizontal: 3,
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACING.sm,
@@ -96,7 +101,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
-  halfWidth: { flexBasis: '40%' },
+  halfWidth: { minWidth: '40%' },
   label: { fontSize: 12 },
   error: { paddingHorizontal: SPACING.xs },
 }));

@@ -1,8 +1,11 @@
 import { useRef, type RefObject } from 'react';
 import type { FieldErrors } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { FormValues } from '../../domain/documentForm';
+import type { FieldErrorCode } from '../../domain/fieldSchemas';
+import { useLocale } from '../../i18n/useLocale';
 import type { Review, ViewHandle } from './ReviewContext';
 
 /** How much of the form stays visible above the field. */
@@ -12,6 +15,7 @@ interface ErrorScrolling {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
   /** For the view that holds all fields. */
   contentRef: RefObject<ViewHandle | null>;
+  /** Also announces the error to a screen reader. */
   scrollToFirstError: (errors: FieldErrors<FormValues>) => Promise<void>;
 }
 
@@ -20,10 +24,16 @@ function measureTop(view: ViewHandle, container: ViewHandle): Promise<number> {
 }
 
 export function useErrorScrolling(fieldViews: Review['fieldViews']): ErrorScrolling {
+  const { t } = useLocale();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewHandle>(null);
 
   async function scrollToFirstError(errors: FieldErrors<FormValues>): Promise<void> {
+    const [firstError] = Object.values(errors);
+    AccessibilityInfo.announceForAccessibility(
+      t(`fieldError.${firstError?.type as FieldErrorCode}`),
+    );
+
     const content = contentRef.current;
     const views = [...fieldViews].flatMap(([name, view]) => (errors[name] && view ? view : []));
     if (!content || views.length === 0) return;

@@ -96,7 +96,7 @@ export function CameraScanner({ navigation, route }: ScreenProps<'Scanner'>): Re
           title={t('scanner.failedTitle')}
           message={t('scanner.failedMessage')}
         >
-          <Button label={t('common.retry')} onPress={() => setCameraState('starting')} />
+          <Button isFitted label={t('common.retry')} onPress={() => setCameraState('starting')} />
         </EmptyState>
       ) : (
         <FittedBox

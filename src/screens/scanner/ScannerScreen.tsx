@@ -44,6 +44,7 @@ export function ScannerScreen(props: ScreenProps<'Scanner'>): ReactNode {
           message={t('scanner.deniedMessage')}
         >
           <Button
+            isFitted
             label={t('scanner.openSettings')}
             onPress={() => systemSettings.openAppSettings()}
           />

@@ -22,6 +22,7 @@ import { useStatusActions } from '../../hooks/useStatusActions';
 import type { Locale } from '../../i18n/locale';
 import { useLocale } from '../../i18n/useLocale';
 import { SPACING } from '../../theme/metrics';
+import { useHeightClass } from '../../theme/windowSize';
 import { AddButton } from '../capture/AddButton';
 import { useCapture } from '../capture/useCapture';
 import { SearchButton } from '../search/SearchButton';
@@ -51,13 +52,18 @@ function describeTarget(
 function EmptyUpcoming(): ReactNode {
   const { t } = useLocale();
   const { openCapture } = useCapture();
+  const heightClass = useHeightClass();
   return (
     <EmptyState
-      illustration={<DocumentsIllustration scale={0.85} />}
+      illustration={
+        heightClass !== 'short' && (
+          <DocumentsIllustration scale={heightClass === 'tall' ? 0.85 : 0.55} />
+        )
+      }
       title={t('upcoming.emptyTitle')}
       message={t('upcoming.emptyMessage')}
     >
-      <Button icon={Plus} label={t('capture.title.newDocument')} onPress={openCapture} />
+      <Button isFitted icon={Plus} label={t('capture.title.newDocument')} onPress={openCapture} />
     </EmptyState>
   );
 }

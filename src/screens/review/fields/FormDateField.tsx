@@ -64,7 +64,7 @@ export function FormDateField({
             />
           ) : (
             <Touchable
-              accessibilityLabel={[label, text, error].filter(Boolean).join(', ')}
+              accessibilityLabel={[label, badge?.label, text, error].filter(Boolean).join(', ')}
               feedback="highlight"
               onPress={pickDate}
             >

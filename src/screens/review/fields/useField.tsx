@@ -6,7 +6,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Badge } from '../../../components/Badge';
+import type { BadgeProps } from '../../../components/Badge';
 import type { FormValues } from '../../../domain/documentForm';
 import type { FieldErrorCode } from '../../../domain/fieldSchemas';
 import { useLocale } from '../../../i18n/useLocale';
@@ -22,7 +22,7 @@ export interface Field<Value> {
   value: Value;
   error: string | undefined;
   /** The "from QR" or "from text" tag, while the value is the suggested one. */
-  badge: ReactNode;
+  badge: BadgeProps | undefined;
   setValue: (value: Value) => void;
   activateField: () => void;
   /** Validates the field when the user leaves it. */
@@ -39,9 +39,7 @@ export function useField<Name extends FieldName>(name: Name): Field<FormValues[N
   return {
     value: field.value as FormValues[Name],
     error: errorCode && t(`fieldError.${errorCode}`),
-    badge: source && (
-      <Badge label={t(`review.source.${source.kind}`)} {...SOURCE_BADGES[source.kind]} />
-    ),
+    badge: source && { label: t(`review.source.${source.kind}`), ...SOURCE_BADGES[source.kind] },
     setValue: field.onChange,
     activateField: () => activeField.setState({ name }),
     leaveField: field.onBlur,

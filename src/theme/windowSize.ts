@@ -1,6 +1,8 @@
 import { useWindowDimensions, type TextStyle } from 'react-native';
 
 const NARROW_WIDTH = 360;
+const MEDIUM_HEIGHT = 640;
+const TALL_HEIGHT = 780;
 
 /** Below this width, two columns of text no longer fit side by side. */
 const STACKED_LAYOUT_WIDTH = 290;
@@ -11,11 +13,23 @@ export function useTextWidth(): number {
   return width / fontScale;
 }
 
+export function useIsNarrowLayout(): boolean {
+  return useTextWidth() < NARROW_WIDTH;
+}
+
+/** How much room the window has for a picture besides a screen's main content. */
+export function useHeightClass(): 'short' | 'medium' | 'tall' {
+  const { height, fontScale } = useWindowDimensions();
+  const textHeight = height / fontScale;
+  if (textHeight >= TALL_HEIGHT) return 'tall';
+  return textHeight >= MEDIUM_HEIGHT ? 'medium' : 'short';
+}
+
 export function useIsStackedLayout(): boolean {
   return useTextWidth() < STACKED_LAYOUT_WIDTH;
 }
 
 /** Keeps the groups of an IBAN or reference apart, and the 27 digits of a QR reference on one line. */
 export function usePaymentCodeStyle(): TextStyle {
-  return { fontSize: useTextWidth() < NARROW_WIDTH ? 13 : 15, fontVariant: ['tabular-nums'] };
+  return { fontSize: useIsNarrowLayout() ? 13 : 15, fontVariant: ['tabular-nums'] };
 }
