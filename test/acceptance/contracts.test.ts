@@ -161,6 +161,17 @@ describe('the deadline', () => {
     expect(await readHistory()).toEqual([expect.stringMatching(/, Kept, Contract$/)]);
   });
 
+  test('"Decide again" withdraws "Kept" while notice is still possible', async () => {
+    await decideContract('Kept, Remind me before the next deadline.');
+
+    await pressButton('Gym membership');
+    await pressButton('Decide again');
+    await pressButton('Back');
+
+    expect(listRows()).toEqual([expect.stringContaining('Notice must arrive by 29 Jan')]);
+    expect(await readHistory()).toEqual([]);
+  });
+
   test('Undo after "Kept" restores the deadline and removes the record', async () => {
     await decideContract('Kept, Remind me before the next deadline.');
 

@@ -174,6 +174,21 @@ describe('the payment slip', () => {
     expect(getRowValue('QR reference')).toBe(FEBRUARY_REFERENCE);
   });
 
+  test('that pays into another account is pointed out in Review', async () => {
+    const { filePicker } = await launchWithRent({ reusesPaymentSlip: false });
+    await swipeRow('Rent', 'Mark done');
+    await pressButton('Rent');
+    await pressButton('Pay');
+
+    filePicker.queueDocuments([
+      createFakePdf([createQrBillPage({ iban: 'CH7731742000058204417' })]),
+    ]);
+    await pressButton('Add the payment slip');
+    await pressButton('Import a file');
+
+    expect(screen.getByText(/pays into another account/)).toBeVisible();
+  });
+
   test('that is added as a new document offers to fill in its period', async () => {
     const services = await launchWithRent({ reusesPaymentSlip: false });
     await swipeRow('Rent', 'Mark done');

@@ -1,6 +1,10 @@
 import type { DateTime } from 'luxon';
 
-import { deleteDeadlineEvents, writeDeadlineEvents } from '../../database/deadlineEvents';
+import {
+  deleteDeadlineEvents,
+  listDeadlineEvents,
+  writeDeadlineEvents,
+} from '../../database/deadlineEvents';
 import type { Session } from '../../database/openDatabase';
 import { findDocument } from '../../database/readDocuments';
 import { advanceTimestamp, toIsoDate, type IsoDate } from '../../domain/dates';
@@ -128,6 +132,26 @@ export async function undoStatusChange(
     if (keptDeadline) await deleteDeadlineEvents(session, current.id, [keptDeadline]);
     const updatedAt = advanceTimestamp(current.updatedAt, now);
     await storeWithPeriods(session, { ...change.previous, updatedAt }, toIsoDate(now));
+  });
+  await reconcileNotifications(context);
+}
+
+/** Withdraws "Kept" for every deadline that has not passed yet. */
+export async function reconsiderContract(
+  context: ActionContext,
+  documentId: string,
+): Promise<void> {
+  const now = context.services.clock.getNow();
+  const today = toIsoDate(now);
+  await context.database.runTransaction(async (session) => {
+    const contract = await findDocument(session, documentId);
+    if (contract?.type !== 'contract') return;
+
+    const events = await listDeadlineEvents(session, documentId);
+    const openDates = events.map(({ deadlineDate }) => deadlineDate).filter((date) => date > today);
+    await deleteDeadlineEvents(session, documentId, openDates);
+    const details = { ...contract.details, keptDeadline: null };
+    await storeDocuments(session, [markChangedByUser({ ...contract, details }, now)], today);
   });
   await reconcileNotifications(context);
 }

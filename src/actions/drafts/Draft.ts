@@ -33,7 +33,7 @@ export interface Draft {
   origin: DocumentOrigin;
   files: DraftFile[];
   items: DraftItem[];
-  notices: CaptureNotice[];
+  notices: (CaptureNotice | 'accountChanged')[];
   printedDates: IsoDate[];
   textLanguage: string | null;
 }

@@ -6,6 +6,7 @@ import { getSettings } from '../../database/settings';
 import { MANUAL_ORIGIN } from '../../domain/buildDocument';
 import type { DocumentType } from '../../domain/document';
 import { createEmptyForm, toFormValues, type FormValues } from '../../domain/documentForm';
+import { normalizeIban } from '../../domain/paymentCodes';
 import type { ActionContext } from '../ActionContext';
 import { loadDocumentRecord, type DocumentRecord } from '../documents/loadDocumentRecord';
 import type { Draft, DraftItem } from './Draft';
@@ -108,5 +109,15 @@ export async function createUpdateDraft(
     values: { ...editItem.values, ...pick(item.values, slipFields) },
     sources: pick(item.sources, slipFields),
   }));
-  return { ...draft, id: edit.id, mode: edit.mode, files: [...edit.files, ...draft.files], items };
+  const savedIban = record.document.type === 'bill' ? record.document.details.iban : null;
+  const isOtherAccount =
+    savedIban && item.values.iban && normalizeIban(item.values.iban) !== savedIban;
+  return {
+    ...draft,
+    id: edit.id,
+    mode: edit.mode,
+    files: [...edit.files, ...draft.files],
+    items,
+    notices: isOtherAccount ? [...draft.notices, 'accountChanged'] : draft.notices,
+  };
 }

@@ -24,6 +24,7 @@ import { DeadlineCard } from './DeadlineCard';
 import { DetailFooter } from './DetailFooter';
 import { DetailHeader } from './DetailHeader';
 import { DetailHeading } from './DetailHeading';
+import { KeptBanner } from './KeptBanner';
 import { ReminderList } from './ReminderList';
 
 function DetailContent({ record }: { record: DocumentRecord }): ReactNode {
@@ -33,6 +34,7 @@ function DetailContent({ record }: { record: DocumentRecord }): ReactNode {
   return (
     <ScrollContent paddingBottom={SPACING.lg}>
       <DetailHeading record={record} />
+      {document.type === 'contract' && <KeptBanner contract={document} />}
       <DeadlineCard document={document} />
       <View style={styles.notice}>
         <Icon icon={Info} color="textSecondary" size={14} />

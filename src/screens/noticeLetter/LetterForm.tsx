@@ -29,6 +29,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { getLocale } from '../../i18n/locale';
 import { LANGUAGE_NAMES } from '../../i18n/translator';
 import { useLocale } from '../../i18n/useLocale';
+import { KeptBanner } from '../detail/KeptBanner';
 
 export function LetterForm({ contract }: { contract: Contract }): ReactNode {
   const { t, formatDate } = useLocale();
@@ -106,6 +107,7 @@ export function LetterForm({ contract }: { contract: Contract }): ReactNode {
         title={t('letter.noAdviceTitle')}
         message={t('letter.noAdviceMessage')}
       />
+      <KeptBanner contract={contract} />
       <RowGroup>
         <TextField
           {...bindParty('senderAddress')}

@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { getPageProportions, PageImage } from './PageImage';
 
-const MAX_ZOOM = 6;
+const MAX_ZOOM = 4;
 
 export function PageViewerScreen({ route }: ScreenProps<'PageViewer'>): ReactNode {
   const { files, initialPageIndex } = route.params;

@@ -12,7 +12,7 @@ import { TYPE_ICONS } from '../../components/typeIcons';
 import { DOCUMENT_TYPES } from '../../domain/document';
 import { useLocale } from '../../i18n/useLocale';
 import { RADII, SPACING } from '../../theme/metrics';
-import { useIsStackedLayout } from '../../theme/windowSize';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../theme/windowSize';
 import { createStyles, useTheme } from '../../theme/useTheme';
 import { FieldAnchor, useField } from './fields/useField';
 import { useReview } from './ReviewContext';
@@ -21,6 +21,7 @@ export function TypePicker(): ReactNode {
   const styles = useStyles();
   const { t } = useLocale();
   const { colors, tints } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const isStacked = useIsStackedLayout();
   const { clearErrors } = useFormContext();
   const { typeSuggested, typeConfidence } = useReview().origin;
@@ -57,6 +58,7 @@ export function TypePicker(): ReactNode {
                 }}
                 style={[
                   styles.option,
+                  !isNarrow && styles.equalWidth,
                   isStacked && styles.halfWidth,
                   type === value && { borderColor: colors[type], backgroundColor: tints[type] },
                 ]}
@@ -101,6 +103,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  equalWidth: { flexBasis: '20%' },
   halfWidth: { minWidth: '40%' },
   label: { fontSize: 12 },
   error: { paddingHorizontal: SPACING.xs },
