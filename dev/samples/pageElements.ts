@@ -21,7 +21,7 @@ export type PageElement = { x: number; y: number } & (
 export type SamplePage = PageElement[];
 
 export const LEFT_MARGIN = 20;
-export const RIGHT_MARGIN = 190;
+const RIGHT_MARGIN = 190;
 export const SECONDARY_COLOR = '#55575e';
 const LINE_HEIGHT = 6;
 const ROW_HEIGHT = 10;

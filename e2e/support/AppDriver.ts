@@ -7,7 +7,7 @@ import type { SampleName } from '../../dev/samples/sampleNames';
 import type { Language } from '../../src/domain/settings';
 import { getTranslator } from '../../src/i18n/translator';
 
-export const TODAY = '2027-01-09';
+const TODAY = '2027-01-09';
 
 export interface UploadFile {
   name: string;

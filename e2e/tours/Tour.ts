@@ -1,7 +1,7 @@
 import type { AppDriver } from '../support/AppDriver';
 
 /** Waits until `expectedText` is visible, then takes a screenshot or runs an accessibility check. */
-export type InspectState = (stateName: string, expectedText: string) => Promise<void>;
+type InspectState = (stateName: string, expectedText: string) => Promise<void>;
 
 /** A sequence of user actions that visits related screens and states. */
 export interface Tour {

@@ -6,7 +6,7 @@ import type { DocumentSource, DocumentType } from '../domain/document';
 import type { PickedFile } from '../services/capture';
 
 /** What captured pages are for. */
-export type CaptureTarget =
+type CaptureTarget =
   | { kind: 'newDocument' }
   | { kind: 'morePages'; draftId: string }
   | { kind: 'paymentSlip'; billId: string };

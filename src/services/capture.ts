@@ -47,7 +47,7 @@ export interface FilePicker {
   pickArchive(): Promise<PickedFile | null>;
 }
 
-export interface JpegOptions {
+interface JpegOptions {
   /** The longer edge in pixels. A smaller image is not enlarged. */
   maxEdge: number;
   /** From 0 to 1. */
@@ -65,7 +65,7 @@ export interface ImageProcessor {
   correctPerspective(uri: string, corners: Corners, outputSize: Size): Promise<ImageFile>;
 }
 
-export type PdfInfo =
+type PdfInfo =
   { status: 'readable'; pageCount: number } | { status: 'locked' } | { status: 'unreadable' };
 
 export interface PdfRenderer {
@@ -81,7 +81,7 @@ export interface QrDecoder {
   decodeQrCodes(uri: string): Promise<string[]>;
 }
 
-export interface RecognizedText {
+interface RecognizedText {
   text: string;
   blocks: TextBlock[];
 }
