@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
-import { TEXT_PRESETS } from '../theme/typography';
-import { useTextWidth } from '../theme/windowSize';
+import { getMaxFontScale, TEXT_PRESETS } from '../theme/typography';
 import { Text } from './Text';
 
 /** The screen's margins, a card's padding and a unit of three letters. */
@@ -18,8 +17,9 @@ interface LargeValueProps {
 
 /** The one large number of a screen. A long value steps down to a smaller size. */
 export function LargeValue({ value, prefix, suffix }: LargeValueProps): ReactNode {
-  const maxFontSize =
-    (useTextWidth() - RESERVED_WIDTH) / (value.length * CHARACTER_WIDTH_PER_POINT);
+  const { width, fontScale } = useWindowDimensions();
+  const textWidth = width / Math.min(fontScale, getMaxFontScale('display'));
+  const maxFontSize = (textWidth - RESERVED_WIDTH) / (value.length * CHARACTER_WIDTH_PER_POINT);
   const variant =
     (['display', 'largeTitle'] as const).find(
       (name) => TEXT_PRESETS[name].fontSize <= maxFontSize,

@@ -39,5 +39,7 @@ export type TextVariant = keyof typeof TEXT_PRESETS;
 
 /** Headings are large already, and `micro` labels a tab or a chart column of fixed width. */
 export function getMaxFontScale(variant: TextVariant): number {
+  // A title must stay larger than body text at its own limit.
+  if (variant === 'title') return 1.6;
   return TEXT_PRESETS[variant].fontSize > 16 || variant === 'micro' ? 1.3 : 2;
 }

@@ -8,7 +8,7 @@ const TALL_HEIGHT = 780;
 const STACKED_LAYOUT_WIDTH = 290;
 
 /** The window's width in points of text at its default size: large text makes it smaller. */
-export function useTextWidth(): number {
+function useTextWidth(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale;
 }

@@ -104,7 +104,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   equalWidth: { flexBasis: '20%' },
-  halfWidth: { minWidth: '40%' },
+  halfWidth: { flexBasis: '40%' },
   label: { fontSize: 12 },
   error: { paddingHorizontal: SPACING.xs },
 }));
