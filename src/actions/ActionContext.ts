@@ -4,11 +4,16 @@ import type { Database } from '../database/openDatabase';
 import { toIsoDate, type IsoDate } from '../domain/dates';
 import type { Services } from '../services/Services';
 
-/** The first parameter of every action. `startApp` creates one for each launch. */
+/**
+ * The first parameter of every action. `startApp` creates one for each launch. Nested locks are
+ * acquired in this order: `backupMutex`, `fileMutex`, `notificationMutex`, then the database.
+ */
 export interface ActionContext {
   services: Services;
   database: Database;
-  /** Held while attachment files are changed, exported or cleaned up. Acquire it first. */
+  /** Held during a backup: the app can return to the foreground while one still runs. */
+  backupMutex: Mutex;
+  /** Held while attachment files are changed, exported or cleaned up. */
   fileMutex: Mutex;
   /** Held while notifications are reconciled. */
   notificationMutex: Mutex;

@@ -25,6 +25,7 @@ export async function startApp(services: Services): Promise<ActionContext> {
   return {
     services,
     database,
+    backupMutex: new Mutex(),
     fileMutex: new Mutex(),
     notificationMutex: new Mutex(),
     stagingDirectoryUri: `${getStagingRootUri(services.fileSystem)}/${nanoid()}`,

@@ -3,11 +3,11 @@ import { MAX_TITLE_LENGTH } from '../domain/document';
 import { createPaymentSlips, type DecodedSlip } from './createPaymentSlips';
 import { type Classification, classifyDocument } from './fields/classifyDocument';
 import { parseQrBill } from './qrBill/parseQrBill';
-import { createTextSuggestion, suggestFromText } from './suggestFromText';
+import { suggestFromText } from './suggestFromText';
 import { detectLanguage } from './text/detectLanguage';
 import { parseText } from './text/parseText';
 import type { AnalysisInput, AnalysisResult, PageContent, Suggestions } from './types';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 /** Suggests a type and field values from the recognized text and QR codes of a document's pages. */
 export function analyzeDocument(input: AnalysisInput): AnalysisResult {
@@ -35,9 +35,7 @@ export function analyzeDocument(input: AnalysisInput): AnalysisResult {
     suggestions: slips[0]?.suggestions ?? addFallbackTitle(textSuggestions),
     slips,
     hasUnrecognizedCode: !isQrBill && pagesWithCodes.some((page) => page.qrPayloads.length > 0),
-    printedDates: uniqBy(content.dates, ({ value }) => value).map((date) =>
-      createTextSuggestion(content, date),
-    ),
+    printedDates: uniq(content.dates.map(({ value }) => value)),
     text: content.text,
     language: detectLanguage(content),
   };

@@ -16,7 +16,7 @@ export function suggestFromQrBill(
   qrBill: QrBill,
   pageIndex: number,
 ): Suggestions {
-  const suggest = <Field extends keyof SuggestedValues>(
+  const suggestField = <Field extends keyof SuggestedValues>(
     field: Field,
     value: SuggestedValues[Field] | null,
     spans: Span[],
@@ -30,15 +30,15 @@ export function suggestFromQrBill(
   const creditorSpans = findPrintedText(content, creditorName);
   const referenceSpans = findPrintedText(content, reference);
   return {
-    ...suggest('issuer', creditorName, creditorSpans),
-    ...suggest('creditorName', creditorName, creditorSpans),
-    ...suggest('docDate', docDate, selectByValue(content.dates, docDate)),
-    ...suggest('dueDate', dueDate, selectByValue(content.dates, dueDate)),
-    ...suggest('amount', amount, selectByValue(content.amounts, amount).reverse()),
-    ...suggest('currency', currency, selectByValue(content.currencies, currency).reverse()),
-    ...suggest('iban', iban, findPrintedText(content, iban)),
-    ...suggest('reference', reference, referenceSpans),
-    ...suggest('referenceType', qrBill.referenceType, referenceSpans),
+    ...suggestField('issuer', creditorName, creditorSpans),
+    ...suggestField('creditorName', creditorName, creditorSpans),
+    ...suggestField('docDate', docDate, selectByValue(content.dates, docDate)),
+    ...suggestField('dueDate', dueDate, selectByValue(content.dates, dueDate)),
+    ...suggestField('amount', amount, selectByValue(content.amounts, amount).reverse()),
+    ...suggestField('currency', currency, selectByValue(content.currencies, currency).reverse()),
+    ...suggestField('iban', iban, findPrintedText(content, iban)),
+    ...suggestField('reference', reference, referenceSpans),
+    ...suggestField('referenceType', qrBill.referenceType, referenceSpans),
   };
 }
 

@@ -87,7 +87,7 @@ export interface AnalysisResult {
   /** True when QR-bills are enabled, and the pages hold a QR code but no QR-bill. */
   hasUnrecognizedCode: boolean;
   /** The distinct dates on the pages in reading order, without birth dates. */
-  printedDates: Suggestion<IsoDate>[];
+  printedDates: IsoDate[];
   /** All recognized text in reading order. */
   text: string;
   language: Language | null;

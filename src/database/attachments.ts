@@ -34,3 +34,8 @@ export async function selectUnreferencedUris(
   const referencedUris = new Set(rows.map(({ localUri }) => localUri));
   return localUris.filter((localUri) => !referencedUris.has(localUri));
 }
+
+export async function listAllLocalUris(session: Session): Promise<string[]> {
+  const rows = await session.selectDistinct({ localUri: attachments.localUri }).from(attachments);
+  return rows.map(({ localUri }) => localUri);
+}

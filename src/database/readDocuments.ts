@@ -64,3 +64,7 @@ export function listStaleDocuments(session: Session, today: IsoDate): Promise<Do
 export function listOpenDocuments(session: Session): Promise<Document[]> {
   return listDocuments(session, eq(documents.isOpen, true));
 }
+
+export function listDocumentsByIds(session: Session, ids: readonly string[]): Promise<Document[]> {
+  return listDocuments(session, isOneOf(documents.id, ids));
+}

@@ -33,7 +33,7 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 /** Clamps to the last day of a shorter month, so callers add a total and never add repeatedly. */
 export function addMonths(date: IsoDate, monthCount: number): IsoDate {
   const monthIndex = getMonthNumber(date) - 1 + monthCount;
-  const sameDay = Date.UTC(getYear(date), monthIndex, Number(date.slice(8)));
+  const sameDay = Date.UTC(getYear(date), monthIndex, getDayOfMonth(date));
   const lastDay = Date.UTC(getYear(date), monthIndex + 1, 0);
   return new Date(Math.min(sameDay, lastDay)).toISOString().slice(0, 10);
 }
@@ -51,6 +51,10 @@ export function getYear(date: IsoDate): number {
 /** 1 for January to 12 for December. */
 export function getMonthNumber(date: IsoDate): number {
   return Number(date.slice(5, 7));
+}
+
+export function getDayOfMonth(date: IsoDate): number {
+  return Number(date.slice(8));
 }
 
 export function getIsoMonth(date: IsoDate): IsoMonth {

@@ -12,7 +12,7 @@ import { formatIban, formatReference } from './paymentCodes';
 import type { Settings } from './settings';
 
 export const RENEWAL_MODES = ['ends', 'renews', 'continues'] as const;
-export type RenewalMode = (typeof RENEWAL_MODES)[number];
+type RenewalMode = (typeof RENEWAL_MODES)[number];
 
 /** The fields of all types side by side, as typed, so that changing the type loses nothing. */
 export interface FormValues {

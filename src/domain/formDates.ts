@@ -10,7 +10,7 @@ import { calculateFireAt } from './reminders/reminder';
 import type { Settings } from './settings';
 import { resolveTerms } from './validateForm';
 
-export interface ReminderChoice {
+interface ReminderChoice {
   offsets: number[];
   /** Set when every chosen offset is in the past. */
   notice: 'allPast' | 'onTheDayAdded' | null;

@@ -12,7 +12,7 @@ export type CurrencyTotals = Partial<Record<KnownCurrency, MinorUnits>>;
 export const MAX_AMOUNT: MinorUnits = 99_999_999_999;
 
 export type AmountError = 'amountInvalid' | 'amountAmbiguous' | 'amountTooLarge';
-export type AmountResult = { amount: MinorUnits } | { error: AmountError };
+type AmountResult = { amount: MinorUnits } | { error: AmountError };
 
 const CURRENCY_AFFIX = /^(?:chf|s?fr\.?|eur|€)\s*|\s*(?:chf|s?fr\.?|eur|€)$/gi;
 const DASH_DECIMALS = /[.,]\s?[-–—]{1,2}$/;
@@ -51,6 +51,11 @@ export function findNamedCurrency(text: string): KnownCurrency | null {
 /** The locale-independent form of QR-bills and archives: `1234.50`. */
 export function toDecimalString(amount: MinorUnits): string {
   return (amount / 100).toFixed(2);
+}
+
+/** The inverse of `toDecimalString`. The caller has checked the format of `text`. */
+export function parseDecimalString(text: string): MinorUnits {
+  return Math.round(Number(text) * 100);
 }
 
 /** Leaves out entries without an amount and entries in currency `other`. */

@@ -13,7 +13,7 @@ const REPLACEMENTS: Record<string, string> = {
   '’': "'",
 };
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -10,7 +10,7 @@ import {
 export const SOON_DAY_COUNT = 7;
 export const SUMMARY_DAY_COUNT = 30;
 
-export type UpcomingGroup = 'overdue' | 'next7Days' | 'next30Days' | 'later';
+type UpcomingGroup = 'overdue' | 'next7Days' | 'next30Days' | 'later';
 
 /** The open bills that share a due date and a currency. */
 export interface DailyBillTotal {

@@ -5,7 +5,7 @@ import { documentInputSchema, type DocumentInput } from './documentInput';
 import type { FieldErrorCode } from './fieldSchemas';
 import { findNamedCurrency, parseAmount, type MinorUnits } from './money';
 
-export type FormErrors = Partial<Record<keyof FormValues, FieldErrorCode>>;
+type FormErrors = Partial<Record<keyof FormValues, FieldErrorCode>>;
 
 type IncompleteTerms = Pick<FormValues, keyof ContractTerms>;
 

@@ -2,13 +2,12 @@ import set from 'es-toolkit/compat/set';
 import { strToU8, zipSync } from 'fflate';
 
 import { importArchive } from '../../src/actions/backup/importArchive';
+import { ArchiveError, type ArchiveErrorCode } from '../../src/domain/archive/ArchiveError';
 import {
-  ArchiveError,
   MAX_ARCHIVE_BYTES,
   MAX_DATA_BYTES,
   MAX_DOCUMENT_COUNT,
-  type ArchiveErrorCode,
-} from '../../src/domain/archive/ArchiveError';
+} from '../../src/domain/archive/archiveLimits';
 import { createFakePdf } from '../fakes/fakeFiles';
 import {
   editEntries,

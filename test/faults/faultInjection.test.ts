@@ -8,7 +8,7 @@ import { deleteDocument } from '../../src/actions/documents/deleteDocument';
 import { cleanUpFiles } from '../../src/actions/files/cleanUpFiles';
 import { startApp } from '../../src/actions/startApp';
 import { updateSettings } from '../../src/actions/updateSettings';
-import { listAllLocalUris } from '../../src/database/archive/importRecords';
+import { listAllLocalUris } from '../../src/database/attachments';
 import { exportBytes, inspectBytes, readJson } from '../backup/archives';
 import { createCheckpoint } from '../backup/checkpoint';
 import { stagePhoto, type TestContext } from '../backup/household';

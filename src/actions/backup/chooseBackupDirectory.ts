@@ -2,8 +2,8 @@ import { nanoid } from 'nanoid';
 
 import { writeSettings } from '../../database/settings';
 import type { ActionContext } from '../ActionContext';
+import { runInTemporaryDirectory } from '../files/staging';
 import { copyAndVerify } from './copyAndVerify';
-import { runInTemporaryDirectory } from './temporaryDirectory';
 
 /** Writes, reads and deletes a file, as a backup does. */
 function checkDirectoryAccess(context: ActionContext, directoryUri: string): Promise<void> {

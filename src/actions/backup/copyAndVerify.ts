@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function/noop';
 
 import type { ActionContext } from '../ActionContext';
-import { runInTemporaryDirectory } from './temporaryDirectory';
+import { runInTemporaryDirectory } from '../files/staging';
 
 /** Copies a file into the backup directory and reads it back. Deletes a copy that differs. */
 export function copyAndVerify(

@@ -1,9 +1,12 @@
 import { getToday, type ActionContext } from '../ActionContext';
-import { createTemporaryDirectory, deleteTemporaryFiles } from '../files/staging';
+import {
+  createTemporaryDirectory,
+  deleteTemporaryFiles,
+  runInTemporaryDirectory,
+} from '../files/staging';
 import { scaleProgress, throwIfAborted, type ArchiveOptions } from './progress';
 import { readArchive } from './readArchive';
 import { stageExport, type ExportCounts } from './stageExport';
-import { runInTemporaryDirectory } from './temporaryDirectory';
 
 export interface ExportedArchive extends ExportCounts {
   /** In a temporary directory of its own, until `discardExport` or the next launch. */

@@ -23,7 +23,7 @@ export interface Extraction {
   attachments: Attachment[];
 }
 
-async function describeFile(
+async function inspectExtractedFile(
   { services }: ActionContext,
   directoryUri: string,
   entry: ArchiveEntry,
@@ -66,7 +66,8 @@ export async function extractFiles(
     const { sha256, localUri: path, ...attachment } = archived;
     const entry = getEntry(archive.layout, path);
     const file =
-      filesByPath.get(path) ?? (await describeFile(context, directoryUri, entry, archived.mime));
+      filesByPath.get(path) ??
+      (await inspectExtractedFile(context, directoryUri, entry, archived.mime));
     filesByPath.set(path, file);
     checkFile(file, archived);
     const pageCount = archived.pageCount ?? (await countPdfPages(context, file.uri));

@@ -1,16 +1,17 @@
-import { deleteAllRecords, listAllLocalUris } from '../../database/archive/importRecords';
+import { deleteAllRecords } from '../../database/archive/importRecords';
+import { listAllLocalUris } from '../../database/attachments';
 import { writeSettings } from '../../database/settings';
 import type { ArchiveContents } from '../../domain/archive/archiveContents';
 import { ATTACHMENT_DIRECTORY } from '../../domain/attachments';
 import { getToday, type ActionContext } from '../ActionContext';
 import { deleteUnreferencedFiles } from '../files/attachmentFiles';
 import { resolveLocalUri } from '../files/fileLocations';
+import { runInTemporaryDirectory } from '../files/staging';
 import { reconcileNotifications } from '../notifications/reconcileNotifications';
 import { extractFiles, type ExtractedFile, type Extraction } from './extractFiles';
 import type { InspectedArchive } from './inspectArchive';
 import { mergeContents } from './mergeContents';
 import { processEach, scaleProgress, throwIfAborted, type ArchiveOptions } from './progress';
-import { runInTemporaryDirectory } from './temporaryDirectory';
 
 export type ImportMode = 'merge' | 'replace';
 

@@ -8,7 +8,7 @@ import { writeSeries } from '../../database/billSeries';
 import { writeDeadlineEvents } from '../../database/deadlineEvents';
 import { writeOcrResults } from '../../database/ocrResults';
 import type { Session } from '../../database/openDatabase';
-import { listDocumentsByIds } from '../../database/reminders/reminderSources';
+import { listDocumentsByIds } from '../../database/readDocuments';
 import { getSettings } from '../../database/settings';
 import { deleteDocuments } from '../../database/writeDocuments';
 import type { ArchiveContents } from '../../domain/archive/archiveContents';

@@ -19,9 +19,9 @@ import { parseManifest } from '../../domain/archive/manifest';
 import { parseData } from '../../domain/archive/parseData';
 import type { Timestamp } from '../../domain/dates';
 import type { ActionContext } from '../ActionContext';
+import { runInTemporaryDirectory } from '../files/staging';
 import { locateExtractedFile } from './locateExtractedFile';
 import { createAsyncMap, throwIfAborted, type ArchiveOptions } from './progress';
-import { runInTemporaryDirectory } from './temporaryDirectory';
 
 const ZIP_SIGNATURE = 'PK';
 /** The database holds each text twice, as is and for search, and its journal holds a copy. */

@@ -1,25 +1,16 @@
-import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit/function/noop';
 
-import { getSettings, writeSettings } from '../../database/settings';
+import { writeSettings } from '../../database/settings';
 import { planBackupRotation } from '../../domain/archive/backupRotation';
 import { isBackupDue } from '../../domain/archive/backupSchedule';
 import { toTimestamp } from '../../domain/dates';
 import { getToday, type ActionContext } from '../ActionContext';
+import { runInTemporaryDirectory } from '../files/staging';
+import { loadSettings } from '../loadSettings';
 import { copyAndVerify } from './copyAndVerify';
 import { discardExport, exportArchive } from './exportArchive';
-import { runInTemporaryDirectory } from './temporaryDirectory';
 
 const DEVICE_TAG_LENGTH = 8;
-
-const backupMutexes = new WeakMap<ActionContext, Mutex>();
-
-/** The app can return to the foreground while the backup of its launch still runs. */
-function getBackupMutex(context: ActionContext): Mutex {
-  const mutex = backupMutexes.get(context) ?? new Mutex();
-  backupMutexes.set(context, mutex);
-  return mutex;
-}
 
 /** A hash, so that the device id itself never reaches a cloud directory. */
 function calculateDeviceTag(context: ActionContext): Promise<string> {
@@ -33,7 +24,7 @@ function calculateDeviceTag(context: ActionContext): Promise<string> {
 
 async function writeBackup(context: ActionContext): Promise<void> {
   const { backupDirectory } = context.services;
-  const { backupDirectoryUri } = await context.database.runQuery(getSettings);
+  const { backupDirectoryUri } = await loadSettings(context);
   if (backupDirectoryUri === null) throw new Error('settings.backupDirectoryUri is null');
   const { fileName, obsoleteFileNames } = planBackupRotation(
     await backupDirectory.listFileNames(backupDirectoryUri),
@@ -69,14 +60,14 @@ async function writeAndRecordBackup(context: ActionContext): Promise<void> {
 
 /** Writes a backup into the chosen directory, whether or not one is due. Rejects on failure. */
 export function backUpNow(context: ActionContext): Promise<void> {
-  return getBackupMutex(context).runExclusive(() => writeAndRecordBackup(context));
+  return context.backupMutex.runExclusive(() => writeAndRecordBackup(context));
 }
 
 /** Writes a backup when one is due. Never rejects: `hasBackupFailed` reports a failure. */
 export function runAutomaticBackup(context: ActionContext): Promise<void> {
-  return getBackupMutex(context)
+  return context.backupMutex
     .runExclusive(async () => {
-      const settings = await context.database.runQuery(getSettings);
+      const settings = await loadSettings(context);
       if (!isBackupDue(settings, context.services.clock.getNow())) return;
       await writeAndRecordBackup(context);
     })

@@ -1,4 +1,4 @@
-export type CaptureErrorCode =
+type CaptureErrorCode =
   'fileEmpty' | 'fileTooLarge' | 'fileTypeUnsupported' | 'imageUnreadable' | 'tooManyPages';
 
 /** The reason why picked files cannot become pages. Screens translate `code`. */

@@ -1,10 +1,10 @@
 import { analyzeDocument } from '../../analysis/analyzeDocument';
 import { parseQrBill } from '../../analysis/qrBill/parseQrBill';
 import type { AnalysisResult, PageContent } from '../../analysis/types';
-import { getSettings } from '../../database/settings';
 import { listPages } from '../../domain/attachments';
 import type { PickedFile } from '../../services/capture';
 import { getToday, type ActionContext } from '../ActionContext';
+import { loadSettings } from '../loadSettings';
 import type { DraftFile } from './draftFiles';
 import { prepareFiles, type PreparedFiles } from './prepareFiles';
 import { readPages } from './readPages';
@@ -81,7 +81,10 @@ function completeContents(
 }
 
 /** Gives each file the size, codes and text of its own pages. */
-function describeFiles(files: DraftFile[], contents: readonly PartialContent[]): DraftFile[] {
+function assignContentsToFiles(
+  files: DraftFile[],
+  contents: readonly PartialContent[],
+): DraftFile[] {
   const pages = listPages(files);
   return files.map((file) => {
     const ownContents = contents.filter((_, pageIndex) => pages[pageIndex]?.file === file);
@@ -106,7 +109,7 @@ export async function analyzePages(
   pickedFiles: readonly PickedFile[],
   options: AnalyzeOptions,
 ): Promise<Capture> {
-  const { country } = await context.database.runQuery(getSettings);
+  const { country } = await loadSettings(context);
   const { files, notices } = await prepareFiles(
     context,
     pickedFiles,
@@ -124,5 +127,9 @@ export async function analyzePages(
     !options.skipSignal.aborted && files.some(({ pageCount }) => pageCount > 0);
   if (analysis.hasUnrecognizedCode) notices.push('codeUnrecognized');
   if (isTextExpected && analysis.text.trim() === '') notices.push('textUnreadable');
-  return { files: describeFiles(files, contents), notices: [...new Set(notices)], analysis };
+  return {
+    files: assignContentsToFiles(files, contents),
+    notices: [...new Set(notices)],
+    analysis,
+  };
 }

@@ -12,7 +12,7 @@ const PDF_RENDER_EDGE = 3000;
 /** A shorter text layer is a stamp or page number on a scanned page. */
 const MIN_TEXT_LAYER_LENGTH = 80;
 
-export interface ReadOptions {
+interface ReadOptions {
   signal: AbortSignal;
   onPageStart: (step: 'decoding' | 'recognizing', pageIndex: number) => void;
   /** Called as results arrive, so that the caller has them even if it stops waiting. */
@@ -20,7 +20,7 @@ export interface ReadOptions {
 }
 
 /** A failure on one page leaves that result out, and the other pages are still read. */
-function ignoreFailure(error: unknown): null {
+function logFailure(error: unknown): null {
   console.warn(error);
   return null;
 }
@@ -30,23 +30,29 @@ async function renderPdfPage(
   { file, pageIndex }: Page,
 ): Promise<ImageFile | null> {
   if (!isPdf(file) || file.pageCount === 0) return null;
-  return services.pdfRenderer.renderPage(file.uri, pageIndex, PDF_RENDER_EDGE).catch(ignoreFailure);
+  return services.pdfRenderer.renderPage(file.uri, pageIndex, PDF_RENDER_EDGE).catch(logFailure);
+}
+
+async function readTextLayer(
+  { services }: ActionContext,
+  { file, pageIndex }: Page,
+): Promise<TextBlock[]> {
+  if (!isPdf(file)) return [];
+  return (await services.pdfRenderer.extractText(file.uri, pageIndex).catch(logFailure)) ?? [];
 }
 
 async function readText(
-  { services }: ActionContext,
-  { file, pageIndex }: Page,
+  context: ActionContext,
+  page: Page,
   imageUri: string | undefined,
 ): Promise<TextBlock[]> {
-  if (file.pageCount === 0) return [];
-  const layer =
-    (isPdf(file) &&
-      (await services.pdfRenderer.extractText(file.uri, pageIndex).catch(ignoreFailure))) ||
-    [];
+  if (page.file.pageCount === 0) return [];
+  const { textRecognizer } = context.services;
+  const layer = await readTextLayer(context, page);
   const layerLength = layer.reduce((length, { text }) => length + text.length, 0);
   if (layerLength >= MIN_TEXT_LAYER_LENGTH || imageUri === undefined) return layer;
 
-  const recognized = await services.textRecognizer.recognizeText(imageUri).catch(ignoreFailure);
+  const recognized = await textRecognizer.recognizeText(imageUri).catch(logFailure);
   return recognized?.blocks.length ? recognized.blocks : layer;
 }
 
@@ -69,7 +75,7 @@ export async function readPages(
     // A photo is decoded before downsizing.
     const image = rendered ?? page.file.crop?.original;
     const qrPayloads =
-      image && (await context.services.qrDecoder.decodeQrCodes(image.uri).catch(ignoreFailure));
+      image && (await context.services.qrDecoder.decodeQrCodes(image.uri).catch(logFailure));
     if (qrPayloads) onPageContent(index, { qrPayloads });
   }
 

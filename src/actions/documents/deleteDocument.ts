@@ -12,7 +12,7 @@ import { deleteUnreferencedFiles } from '../files/attachmentFiles';
 import { reconcileNotifications } from '../notifications/reconcileNotifications';
 import { findMembership, storeSeries } from './seriesPeriods';
 
-export interface DeleteOptions {
+interface DeleteOptions {
   /** For a period of a recurring bill: also removes later periods that are unchanged and unpaid. */
   endsSeries?: boolean;
 }

@@ -2,7 +2,6 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 import { nanoid } from 'nanoid';
 
 import type { PaymentSlip, SuggestedValues, Suggestions } from '../../analysis/types';
-import { getSettings } from '../../database/settings';
 import { findLatestFromSender } from '../../database/similarDocuments';
 import { listPages } from '../../domain/attachments';
 import type { Document, DocumentSource } from '../../domain/document';
@@ -11,6 +10,7 @@ import { toDecimalString } from '../../domain/money';
 import { formatIban, formatReference } from '../../domain/paymentCodes';
 import type { ActionContext } from '../ActionContext';
 import type { Capture } from '../capture/analyzePages';
+import { loadSettings } from '../loadSettings';
 import type { Draft, DraftItem } from './Draft';
 
 function toSuggestedValues(suggestions: Suggestions): Partial<FormValues> {
@@ -31,9 +31,9 @@ function toSuggestedValues(suggestions: Suggestions): Partial<FormValues> {
 
 function toFieldSources(suggestions: Suggestions, { files }: Capture): DraftItem['sources'] {
   const pages = listPages(files);
-  const { notice, referenceType, ...sameName } = suggestions;
+  const { notice, referenceType, ...formSuggestions } = suggestions;
   return mapValues(
-    { ...sameName, noticeValue: notice, renewalMode: sameName.renewalMonths },
+    { ...formSuggestions, noticeValue: notice, renewalMode: formSuggestions.renewalMonths },
     (suggestion) => {
       if (!suggestion) return undefined;
       const { source, location } = suggestion;
@@ -51,9 +51,11 @@ function toFieldSources(suggestions: Suggestions, { files }: Capture): DraftItem
 /** Takes the title, type and offsets that the user saved for this sender last time. */
 function applyHistory(item: DraftItem, previous: Document): DraftItem {
   const { type, qrPayload } = item.values;
-  // Unless the user corrected this very suggestion, a detected type wins: a shop sends both bills and receipts.
-  const yieldsType = qrPayload === null && (type === null || type === previous.typeSuggested);
-  if (type !== previous.type && !yieldsType) return item;
+  // Unless the user corrected this very suggestion, a detected type has priority: a shop sends
+  // both bills and receipts.
+  const takesPreviousType =
+    qrPayload === null && (type === null || type === previous.typeSuggested);
+  if (type !== previous.type && !takesPreviousType) return item;
 
   // No offsets were right for that one document, such as a notice with nothing to pay.
   const hasOwnOffsets = !previous.usesDefaultOffsets && previous.reminderOffsets.length > 0;
@@ -87,7 +89,7 @@ async function createItem(
     iban: suggestions.iban?.value ?? null,
     issuer: suggestions.issuer?.value ?? null,
   };
-  const settings = await context.database.runQuery(getSettings);
+  const settings = await loadSettings(context);
   const previous = await context.database.runQuery((session) =>
     findLatestFromSender(session, sender),
   );
@@ -124,7 +126,7 @@ export async function createCapturedDraft(
     files,
     items: await Promise.all(itemSlips.map((slip) => createItem(context, capture, slip))),
     notices,
-    printedDates: analysis.printedDates.map(({ value }) => value),
+    printedDates: analysis.printedDates,
     textLanguage: analysis.language,
   };
 }

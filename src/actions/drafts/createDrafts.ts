@@ -2,13 +2,13 @@ import { pick } from 'es-toolkit/object/pick';
 import { nanoid } from 'nanoid';
 
 import { findOcrResult } from '../../database/ocrResults';
-import { getSettings } from '../../database/settings';
 import { MANUAL_ORIGIN } from '../../domain/buildDocument';
 import type { DocumentType } from '../../domain/document';
 import { createEmptyForm, toFormValues, type FormValues } from '../../domain/documentForm';
 import { normalizeIban } from '../../domain/paymentCodes';
 import type { ActionContext } from '../ActionContext';
 import { loadDocumentRecord, type DocumentRecord } from '../documents/loadDocumentRecord';
+import { loadSettings } from '../loadSettings';
 import type { Draft, DraftItem } from './Draft';
 import { toDraftFiles } from './recognizedText';
 
@@ -17,7 +17,7 @@ async function createDraft(
   values: Partial<FormValues>,
   item: Partial<Omit<DraftItem, 'values'>> = {},
 ): Promise<Draft> {
-  const emptyForm = createEmptyForm(await context.database.runQuery(getSettings));
+  const emptyForm = createEmptyForm(await loadSettings(context));
   return {
     id: nanoid(),
     mode: 'create',

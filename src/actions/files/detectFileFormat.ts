@@ -1,6 +1,6 @@
 import type { FileSystem } from '../../services/storage';
 
-export type FileFormat = 'image' | 'pdf' | 'zip';
+type FileFormat = 'image' | 'pdf' | 'zip';
 
 /** PDF readers accept a header anywhere in the first 1,024 bytes. */
 const HEADER_BYTES = 1024;

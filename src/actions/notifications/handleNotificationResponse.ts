@@ -1,4 +1,4 @@
-import { listDocumentsByIds } from '../../database/reminders/reminderSources';
+import { listDocumentsByIds } from '../../database/readDocuments';
 import { snoozeUntilTomorrow } from '../../database/reminders/snoozes';
 import type { Document } from '../../domain/document';
 import { getTarget, isOpen } from '../../domain/documentStatus';

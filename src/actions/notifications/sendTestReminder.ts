@@ -1,6 +1,6 @@
-import { getSettings } from '../../database/settings';
 import { getLocale } from '../../i18n/locale';
 import type { ActionContext } from '../ActionContext';
+import { loadSettings } from '../loadSettings';
 import { createLabels } from './notificationContent';
 
 export const TEST_REMINDER_ID = 'test-reminder';
@@ -9,14 +9,15 @@ export const TEST_REMINDER_ID = 'test-reminder';
 const DELAY_SECONDS = 5;
 
 /** Rejects when the operating system refuses the request. */
-export async function sendTestReminder({ database, services }: ActionContext): Promise<void> {
-  const locale = getLocale(await database.runQuery(getSettings));
-  await services.notificationScheduler.registerLabels(createLabels(locale));
-  await services.notificationScheduler.scheduleNotification({
+export async function sendTestReminder(context: ActionContext): Promise<void> {
+  const { clock, notificationScheduler } = context.services;
+  const locale = getLocale(await loadSettings(context));
+  await notificationScheduler.registerLabels(createLabels(locale));
+  await notificationScheduler.scheduleNotification({
     id: TEST_REMINDER_ID,
     title: locale.t('notification.testTitle'),
     body: locale.t('notification.testBody'),
-    fireAt: services.clock.getNow().plus({ seconds: DELAY_SECONDS }),
+    fireAt: clock.getNow().plus({ seconds: DELAY_SECONDS }),
     category: null,
     documentIds: [],
   });

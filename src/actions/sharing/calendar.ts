@@ -1,19 +1,26 @@
 import { createEvents, type Alarm, type DateArray, type EventAttributes } from 'ics';
 
 import { listOpenDocuments } from '../../database/readDocuments';
-import { getSettings } from '../../database/settings';
-import { addDays, getMonthNumber, getYear, type IsoDate, type TimeOfDay } from '../../domain/dates';
+import {
+  addDays,
+  getDayOfMonth,
+  getMonthNumber,
+  getYear,
+  type IsoDate,
+  type TimeOfDay,
+} from '../../domain/dates';
 import type { Document } from '../../domain/document';
 import { getTarget, type Target } from '../../domain/documentStatus';
 import type { Settings } from '../../domain/settings';
 import { getLocale } from '../../i18n/locale';
 import { getToday, type ActionContext } from '../ActionContext';
-import { createNamedFileUri } from '../files/staging';
+import { loadSettings } from '../loadSettings';
+import { createNamedFileUri } from './namedFiles';
 
 const MINUTES_PER_DAY = 24 * 60;
 
 function toDateArray(date: IsoDate): DateArray {
-  return [getYear(date), getMonthNumber(date), Number(date.slice(8))];
+  return [getYear(date), getMonthNumber(date), getDayOfMonth(date)];
 }
 
 /** `ics` escapes LF and CRLF, but not a lone CR, which some calendars read as a line break. */
@@ -59,7 +66,7 @@ export async function shareDeadlines(
   documents: readonly Document[],
   fileTitle: string,
 ): Promise<boolean> {
-  const settings = await context.database.runQuery(getSettings);
+  const settings = await loadSettings(context);
   const today = getToday(context);
   const events = documents.flatMap((document) => {
     const target = getTarget(document, today);

@@ -4,7 +4,7 @@ import { getLastDay } from '../../domain/contractPeriods';
 import { advanceTimestamp, toIsoDate } from '../../domain/dates';
 import type { Contract } from '../../domain/document';
 import type { Locale } from '../../i18n/locale';
-import type { ActionContext } from '../ActionContext';
+import { getToday, type ActionContext } from '../ActionContext';
 import { storeDocuments } from '../documents/storeDocuments';
 import { createPdfDocument, renderParagraph } from './pdfDocuments';
 
@@ -74,10 +74,7 @@ export function createLetterPdf(
   const paragraphs = [
     renderParagraph(senderAddress, 'min-height: 24mm'),
     renderParagraph(letter.recipientAddress.trim(), 'min-height: 32mm; margin-left: 94mm'),
-    renderParagraph(
-      formatDate(toIsoDate(context.services.clock.getNow()), 'long'),
-      'margin-left: 94mm',
-    ),
+    renderParagraph(formatDate(getToday(context), 'long'), 'margin-left: 94mm'),
     renderParagraph(subjectLines.filter(Boolean).join('\n'), 'font-weight: bold'),
     renderParagraph(letter.body, 'margin-bottom: 22mm'),
     renderParagraph(senderAddress.split('\n')[0] ?? ''),

@@ -1,7 +1,7 @@
 import { escape } from 'es-toolkit/string/escape';
 
 import type { ActionContext } from '../ActionContext';
-import { createNamedFileUri } from '../files/staging';
+import { createNamedFileUri } from './namedFiles';
 
 const STYLE = `
   @page { size: A4; margin: 0 }

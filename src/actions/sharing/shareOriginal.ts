@@ -1,7 +1,7 @@
 import type { LocatedFile } from '../../domain/attachments';
 import type { ActionContext } from '../ActionContext';
 import { FILE_EXTENSIONS } from '../files/fileLocations';
-import { createNamedFileUri } from '../files/staging';
+import { createNamedFileUri } from './namedFiles';
 
 /** Shares an unchanged copy of `file`, named after `title`. */
 export async function shareOriginal(

@@ -37,7 +37,7 @@ const SCORES = {
   dateLabel: 1.5,
   duration: 1.5,
   typicalWord: 0.5,
-  /** What a type without a rival needs to reach `MIN_CONFIDENCE`. */
+  /** The score that reaches `MIN_CONFIDENCE` when every other type scores 0. */
   uncertainty: 1.5,
 };
 const SENTENCE_END = / [a-zß-ÿ]{2,20} (?:\S{1,20} ){0,3}\S{3,25}\.(?:\s|$)/;
@@ -150,7 +150,7 @@ function chooseType(
   scores: Record<DocumentType, number>,
 ): Pick<Classification, 'type' | 'confidence'> {
   const type = maxBy(['bill', 'warranty', 'contract', 'other'] as const, (name) => scores[name]);
-  const [bestScore = 0, rivalScore = 0] = Object.values(scores).sort((a, b) => b - a);
-  const confidence = bestScore ** 2 / (bestScore ** 2 + rivalScore ** 2 + SCORES.uncertainty ** 2);
+  const [bestScore = 0, secondScore = 0] = Object.values(scores).sort((a, b) => b - a);
+  const confidence = bestScore ** 2 / (bestScore ** 2 + secondScore ** 2 + SCORES.uncertainty ** 2);
   return { type: confidence >= MIN_CONFIDENCE ? type : null, confidence };
 }

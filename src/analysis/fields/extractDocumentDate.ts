@@ -22,7 +22,7 @@ const RANK = {
 };
 
 /** "Bern, ", "Köln, den ", "St. Gallen, am ", "Lyon le ". */
-const PLACE =
+const DATELINE_PREFIX =
   /(?:^|[,\t] ?)(?:\d{4,5} )?[A-ZÀ-Ü][^\d,:\t]{1,30}(?:,\s?(?:den|am|le|il|l[iì])?|\s(?:den|le|l[iì])),?\s?$/;
 /** "Basel ", "Befund vom ". */
 const TOWN_OR_TITLE = /^[A-ZÀ-Ü][a-zß-ÿ-]{2,25} (?:(?:vom|du|del) )?$/;
@@ -109,7 +109,9 @@ function rankUnlabelledDate(
 function isDateline(content: ParsedText, date: DateMention): boolean {
   const [leftCell] = getLeftLabelCells(content, date);
   const { start } = leftCell?.end === date.start - 1 ? leftCell : getLeadingSpan(content, date);
-  return PLACE.test(content.text.slice(Math.max(start, date.start - MAX_LINE_LENGTH), date.start));
+  return DATELINE_PREFIX.test(
+    content.text.slice(Math.max(start, date.start - MAX_LINE_LENGTH), date.start),
+  );
 }
 
 /** "Rechnung Nr. 17 vom 5. Januar", but not the "Lieferschein vom" that a bill cites. */

@@ -72,7 +72,7 @@ export function selectNetDeadline(
   return null;
 }
 
-/** "Bitte überweisen Sie den Betrag bis …", "wird am … abgebucht", "2. Rate …". */
+/** "Begleichen Sie die Summe bis …", "wird am … abgebucht", "2. Rate …". */
 function isRequestedPaymentDate(content: ParsedText, date: DateMention): boolean {
   if (date.labels.some((label) => label !== 'otherDate')) return false;
   const sentence = getSentence(content, date);

@@ -1,6 +1,11 @@
-import { countrySpecs, validateIBAN, ValidationErrorsIBAN } from 'ibantools';
+import { countrySpecs } from 'ibantools';
 
-import { isQrIban, isValidCreditorReference, isValidQrReference } from '../../domain/paymentCodes';
+import {
+  isQrIban,
+  isValidCreditorReference,
+  isValidIban,
+  isValidQrReference,
+} from '../../domain/paymentCodes';
 import { createMention, getMatchSpan, type Mention, type Span } from '../spans';
 import { findHeaderCell, isInContextOf } from '../text/labelCells';
 import { hasTerm } from '../text/terms';
@@ -64,15 +69,8 @@ function readIban(text: string, start: number): Mention<string> | null {
   const characters = Array.from(printedText.matchAll(/[A-Za-z\d]/g)).slice(0, length);
   const account = characters.slice(2).join('');
   if (characters.length < length || LOWER_CASE_WORD.test(account)) return null;
-  const iban = listReadings(country + account.toUpperCase()).find(isReadCorrectly);
+  const iban = listReadings(country + account.toUpperCase()).find(isValidIban);
   return iban ? { value: iban, start, end: start + (characters.at(-1)?.index ?? 0) + 1 } : null;
-}
-
-/** Format and mod 97 prove the reading. National check digits are left for the form to report. */
-function isReadCorrectly(iban: string): boolean {
-  return validateIBAN(iban).errorCodes.every(
-    (code) => code === ValidationErrorsIBAN.WrongAccountBankBranchChecksum,
-  );
 }
 
 /** `code` has two letters and two check digits. Its body is tried as printed, then as digits. */

@@ -19,8 +19,8 @@ export function groupIntoRows(sortedFragments: Fragment[]): Fragment[][] {
   sortedFragments.forEach((fragment, index) => {
     const predecessor = findLeftNeighbor(sortedFragments, fragment, index);
     if (!predecessor) return;
-    const rival = successors.get(predecessor);
-    if (!rival || getOffset(predecessor, fragment) < getOffset(predecessor, rival)) {
+    const successor = successors.get(predecessor);
+    if (!successor || getOffset(predecessor, fragment) < getOffset(predecessor, successor)) {
       successors.set(predecessor, fragment);
     }
   });

@@ -1,4 +1,4 @@
-import { MAX_AMOUNT, type MinorUnits } from '../../domain/money';
+import { MAX_AMOUNT, parseDecimalString, type MinorUnits } from '../../domain/money';
 import { normalizePaymentCode, REFERENCE_TYPES } from '../../domain/paymentCodes';
 import type { QrBill } from '../types';
 import { parseBillingInformation } from './parseBillingInformation';
@@ -53,6 +53,6 @@ function parsePayloadAmount(line: string): MinorUnits | null | 'invalid' {
   const text = line.replace(/\s/g, '');
   if (EMPTY_AMOUNT.test(text)) return null;
   if (!DECIMAL_AMOUNT.test(text)) return 'invalid';
-  const amount = Math.round(Number(text) * 100);
+  const amount = parseDecimalString(text);
   return amount > MAX_AMOUNT ? 'invalid' : amount;
 }

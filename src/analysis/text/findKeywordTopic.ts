@@ -51,7 +51,7 @@ export function findKeywordTopic(
   return getTopic(label) ?? (TRAILING_TOPICS.includes(trailingTopic) ? trailingTopic : null);
 }
 
-/** "Terms: 30 days", "30 days from the invoice date". */
+/** Days after the label "Terms", or a duration that counts from the invoice. */
 function isImpliedPaymentTerm(content: IndexedText, duration: Mention<Duration>): boolean {
   if (isPrecededBy(content, duration, 'termsLabel', 2)) return duration.value.unit === 'days';
   return (

@@ -20,7 +20,7 @@ export interface PhraseNode {
   meanings: Meaning[];
 }
 
-export interface Lexicon {
+interface Lexicon {
   root: PhraseNode;
   exactWords: Set<string>;
   /** Words with a wildcard, by the first or last `STEM_LENGTH` letters of their stem. */

@@ -52,8 +52,3 @@ export async function deleteContradictedEvents(session: Session): Promise<void> 
     .where(and(isOwner, or(ne(documents.type, 'contract'), wasClosedInTime)));
   await session.delete(deadlineEvents).where(exists(contradictingDocuments));
 }
-
-export async function listAllLocalUris(session: Session): Promise<string[]> {
-  const rows = await session.selectDistinct({ localUri: attachments.localUri }).from(attachments);
-  return rows.map(({ localUri }) => localUri);
-}

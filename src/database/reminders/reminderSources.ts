@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, gte, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { IsoDate } from '../../domain/dates';
-import type { Document, DocumentType } from '../../domain/document';
+import type { DocumentType } from '../../domain/document';
 import type { TargetKind } from '../../domain/documentStatus';
 import {
   getFirstUpcomingIndex,
@@ -11,7 +11,6 @@ import {
 import { listSeries } from '../billSeries';
 import { isOneOf } from '../bulkStatements';
 import type { Session } from '../openDatabase';
-import { listDocuments } from '../readDocuments';
 import { billDetails, billSeries, contractDetails } from '../schema/details';
 import { documents } from '../schema/documents';
 import { toJsonObject, toJsonRows } from './jsonRows';
@@ -74,8 +73,4 @@ export async function listSeriesSources(session: Session, today: IsoDate): Promi
     series,
     storedPeriodIndexes: JSON.parse(rows[index]?.[0] ?? '[]') as number[],
   }));
-}
-
-export function listDocumentsByIds(session: Session, ids: readonly string[]): Promise<Document[]> {
-  return listDocuments(session, isOneOf(documents.id, ids));
 }

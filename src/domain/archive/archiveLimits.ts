@@ -1,10 +1,9 @@
-import {
-  ArchiveError,
-  MAX_ARCHIVE_BYTES,
-  MAX_DATA_BYTES,
-  MAX_DOCUMENT_COUNT,
-  type ArchiveErrorCode,
-} from './ArchiveError';
+import { ArchiveError, type ArchiveErrorCode } from './ArchiveError';
+
+export const MAX_DOCUMENT_COUNT = 20_000;
+/** Applies to the zip file and to the sum of its unpacked entries. */
+export const MAX_ARCHIVE_BYTES = 8 * 1024 ** 3;
+export const MAX_DATA_BYTES = 64 * 1024 ** 2;
 
 function checkLimit(code: ArchiveErrorCode, value: number, limit: number): void {
   if (value > limit) throw new ArchiveError(code, `${value} exceeds the limit of ${limit}`);

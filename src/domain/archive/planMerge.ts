@@ -12,7 +12,7 @@ export interface MergeBase {
   deadlineEvents: DeadlineEvent[];
 }
 
-export interface MergePlan {
+interface MergePlan {
   /** Each is written together with its archived attachments and text. */
   documents: Document[];
   /** How many of `documents` are new to this phone. */

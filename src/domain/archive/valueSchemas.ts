@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { amountSchema } from '../fieldSchemas';
+import { parseDecimalString } from '../money';
 
 /** An absent field is null. */
 export function orNull<Output>(schema: z.ZodType<Output>): z.ZodType<Output | null> {
@@ -31,5 +32,5 @@ export const timestampSchema = z
 export const decimalAmountSchema = z
   .union([z.string(), z.number().transform(String)])
   .pipe(z.string().regex(/^\d+(\.\d{1,2})?$/))
-  .transform((text) => Math.round(Number(text) * 100))
+  .transform(parseDecimalString)
   .pipe(amountSchema);

@@ -26,7 +26,7 @@ function createOccurrence(
   return { deadline, purpose, offsetDays, fireDate: addDays(deadline.targetDate, -offsetDays) };
 }
 
-export function needsPayment({ payment }: Deadline): boolean {
+export function needsPayment({ payment }: Pick<Deadline, 'payment'>): boolean {
   return payment !== null && !payment.isPaidAutomatically && payment.amount !== 0;
 }
 

@@ -1,4 +1,4 @@
-import { createFileName } from './staging';
+import { createFileName } from './namedFiles';
 
 test.each([
   ['Kündigung: Fitness 2027/28', 'Kündigung Fitness 2027 28.pdf'],
