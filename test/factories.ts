@@ -1,14 +1,5 @@
-import { nanoid } from 'nanoid';
+import { DateTime } from 'luxon';
 
-import type { ActionContext } from '../src/actions/ActionContext';
-import { loadDocumentRecord } from '../src/actions/documents/loadDocumentRecord';
-import { refreshDocuments } from '../src/actions/documents/refreshDocuments';
-import { saveDocument, type SaveRequest } from '../src/actions/documents/saveDocument';
-import { createEditDraft } from '../src/actions/drafts/createDrafts';
-import { loadSettings } from '../src/actions/loadSettings';
-import { startApp } from '../src/actions/startApp';
-import { findDocument } from '../src/database/readDocuments';
-import { MANUAL_ORIGIN } from '../src/domain/buildDocument';
 import type { ContractTerms } from '../src/domain/document';
 import { createEmptyForm, type FormValues } from '../src/domain/documentForm';
 import type {
@@ -17,9 +8,8 @@ import type {
   DocumentInput,
   WarrantyInput,
 } from '../src/domain/documentInput';
-import { resolveReminders } from '../src/domain/formDates';
-import { validateForm } from '../src/domain/validateForm';
-import { createTestServices } from './fakes/createTestServices';
+import type { Deadline } from '../src/domain/reminders/deadlines';
+import { createTiming } from '../src/domain/reminders/timing';
 
 type OtherInput = Extract<DocumentInput, { type: 'other' }>;
 
@@ -101,60 +91,30 @@ export function createFormValues(overrides: Partial<FormValues> = {}): FormValue
   return { ...createEmptyForm({ country: 'CH' }), title: 'Title', ...overrides };
 }
 
-export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
-
-/** Launches the app's actions on a new simulated phone. */
-export async function createTestContext(options?: Parameters<typeof createTestServices>[0]) {
-  const services = createTestServices(options);
-  return { ...(await startApp(services)), services };
+export function createContractFormValues(): FormValues {
+  return createFormValues({
+    type: 'contract',
+    startDate: '2023-01-01',
+    minTermMonths: 12,
+    renewalMode: 'renews',
+    renewalMonths: 12,
+    noticeValue: 3,
+  });
 }
 
-/** Saves through the real action, and returns the document's id. */
-export async function saveInput(
-  context: ActionContext,
-  input: DocumentInput,
-  overrides: Partial<SaveRequest> = {},
-) {
-  const request = {
-    id: nanoid(),
-    input,
-    origin: MANUAL_ORIGIN,
-    files: [],
-    recognizedText: null,
+export function createDeadline(overrides: Partial<Deadline> = {}): Deadline {
+  return {
+    documentId: 'passport',
+    title: 'Passport',
+    kind: 'expiry',
+    targetDate: '2027-02-05',
+    offsets: [0],
+    payment: null,
     ...overrides,
   };
-  await saveDocument(context, request);
-  return request.id;
 }
 
-export function loadDocument(context: ActionContext, id: string) {
-  return context.database.runQuery((session) => findDocument(session, id));
-}
-
-/** Opens a saved document's form, applies `changes` and saves, as Review does. */
-export async function editDocument(
-  context: ActionContext,
-  id: string,
-  changes: Partial<FormValues>,
-) {
-  const record = await loadDocumentRecord(context, id);
-  const { items, files } = await createEditDraft(context, record!);
-  const values = { ...items[0]!.values, ...changes };
-  const now = context.services.clock.getNow();
-  const { offsets } = resolveReminders(values, await loadSettings(context), now);
-  const { input, errors } = validateForm(values, offsets);
-  if (!input) throw new Error(`The form is invalid: ${JSON.stringify(errors)}`);
-  await saveInput(context, input, { id, files });
-}
-
-/** Sets the clock to the morning of `date`, and brings the app to the foreground. */
-export function openAppOn(context: TestContext, date: string) {
-  context.services.clock.setNow(`${date}T08:00`);
-  return refreshDocuments(context);
-}
-
-/** A new phone that holds one document. */
-export async function createContextWith(input: DocumentInput) {
-  const context = await createTestContext();
-  return { context, id: await saveInput(context, input) };
+/** With 09:00 as the time of day. */
+export function createTimingAt(localTime: string, zone = 'Europe/Zurich') {
+  return createTiming(DateTime.fromISO(localTime, { zone }), '09:00');
 }

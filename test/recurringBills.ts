@@ -1,7 +1,8 @@
 import { listDocuments } from '../src/database/readDocuments';
 import type { BillDetails, DocumentBase } from '../src/domain/document';
 import type { BillInput } from '../src/domain/documentInput';
-import { createBillInput, createTestContext, saveInput, type TestContext } from './factories';
+import { createBillInput } from './factories';
+import { createTestContext, saveInput, type TestContext } from './testContext';
 
 /** A phone on 2027-01-09 with the series `rent`, whose first period is due on 2027-02-05. */
 export async function createMonthlyBill(overrides: Partial<BillInput> = {}) {

@@ -1,10 +1,6 @@
-import {
-  createBillInput,
-  createContextWith,
-  createWarrantyInput,
-  loadDocument,
-} from '../../test/factories';
+import { createBillInput, createWarrantyInput } from '../../test/factories';
 import { createMonthlyBill, listPeriods } from '../../test/recurringBills';
+import { createContextWith, loadDocument } from '../../test/testContext';
 import { loadSettings } from './loadSettings';
 import { updateSettings } from './updateSettings';
 

@@ -1,11 +1,6 @@
-import {
-  createBillInput,
-  createContextWith,
-  editDocument,
-  openAppOn,
-  saveInput,
-} from '../../test/factories';
+import { createBillInput } from '../../test/factories';
 import { createMonthlyBill } from '../../test/recurringBills';
+import { createContextWith, editDocument, openAppOn, saveInput } from '../../test/testContext';
 import { selectBillMatch } from '../domain/billMatch';
 import { findLatestFromSender, listRelatedBills } from './similarDocuments';
 

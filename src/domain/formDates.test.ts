@@ -1,18 +1,11 @@
 import { DateTime } from 'luxon';
 
-import { createFormValues } from '../../test/factories';
+import { createContractFormValues, createFormValues } from '../../test/factories';
 import { previewContract, previewTargetDate, resolveReminders } from './formDates';
 import { createDefaultSettings } from './settings';
 
 const SETTINGS = createDefaultSettings({ languageCodes: [], regionCode: 'CH' });
-const CONTRACT = createFormValues({
-  type: 'contract',
-  startDate: '2023-01-01',
-  minTermMonths: 12,
-  renewalMode: 'renews',
-  renewalMonths: 12,
-  noticeValue: 3,
-});
+const CONTRACT = createContractFormValues();
 
 function resolveBillReminders(changes, time = '08:00') {
   const now = DateTime.fromISO(`2027-01-09T${time}`, { zone: 'Europe/Zurich' });

@@ -1,17 +1,10 @@
-import { createFormValues } from '../../test/factories';
+import { createContractFormValues, createFormValues } from '../../test/factories';
 import { HEALTH_INSURANCE_TERMS } from './contractPeriods';
 import { validateForm } from './validateForm';
 
 const BILL = createFormValues({ type: 'bill', dueDate: '2027-02-05' });
 const WARRANTY = createFormValues({ type: 'warranty', purchaseDate: '2024-03-15' });
-const CONTRACT = createFormValues({
-  type: 'contract',
-  startDate: '2023-01-01',
-  minTermMonths: 12,
-  renewalMode: 'renews',
-  renewalMonths: 12,
-  noticeValue: 3,
-});
+const CONTRACT = createContractFormValues();
 
 test.each([
   [{ type: null }, { type: 'typeRequired' }],

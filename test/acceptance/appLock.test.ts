@@ -108,7 +108,7 @@ test('a notification action waits until the app is unlocked', async () => {
   const services = await launchWithLock('failure');
 
   await sendSystemEvent(() =>
-    services.notificationScheduler.respond({ action: 'markPaid', documentIds: [BILL.id] }),
+    services.notificationScheduler.sendResponse({ action: 'markPaid', documentIds: [BILL.id] }),
   );
   expect(services.database.runSql('SELECT status FROM documents')).toEqual([['active']]);
 

@@ -12,11 +12,9 @@ import { createFakeImage, createTextFile } from '../fakes/fakeFiles';
 import {
   closeApp,
   enterManually,
-  getRowValue,
   getTitle,
   launchApp,
   leaveAndReturn,
-  listCheckedLabels,
   listNotificationTimes,
   listRows,
   listRowTitles,
@@ -115,18 +113,27 @@ describe('import on a new phone', () => {
     expect(listNotificationTimes(newPhone)).toEqual(listNotificationTimes(oldPhone));
   });
 
-  test('"Restore from a backup" replaces onboarding, and asks for the notification permission', async () => {
+  async function restoreDuringOnboarding() {
     const { archive } = await exportFromOldPhone();
     const newPhone = createTestServices();
     newPhone.notificationScheduler.setPermission('undetermined');
     newPhone.filePicker.queueArchive(archive);
     await renderApp(newPhone);
-
     await pressButton('Restore from a backup');
     await pressButton('Import');
+    return newPhone;
+  }
+
+  test('"Restore from a backup" replaces onboarding', async () => {
+    await restoreDuringOnboarding();
 
     expect(listRowTitles()).toEqual(TITLES);
-    expect(newPhone.notificationScheduler.permissionPrompts).toEqual(['granted']);
+  });
+
+  test('"Restore from a backup" asks for the notification permission', async () => {
+    const { notificationScheduler } = await restoreDuringOnboarding();
+
+    expect(notificationScheduler.permissionPrompts).toEqual(['granted']);
     expect(screen.queryByText('Reminders are off')).toBeNull();
   });
 
@@ -204,48 +211,6 @@ describe('import on a phone with documents', () => {
 
     expect(await readUpcomingTitles()).toEqual(['Dentist']);
     expect(fileSystem.listAllFiles()).toEqual([]);
-  });
-});
-
-describe('a weekly backup', () => {
-  async function selectWeeklyBackup() {
-    await openTab('Settings');
-    await pressButton('No backup yet');
-    await selectRadio('Weekly');
-  }
-
-  test('runs when it is chosen, and again at app open a week later', async () => {
-    const services = await launchApp({ documents: [createBillInput()] });
-
-    await selectWeeklyBackup();
-    expect(services.backupDirectory.getFiles().size).toBe(1);
-
-    services.clock.setNow('2027-01-17T08:00');
-    await restartApp(services);
-    expect(services.backupDirectory.getFiles().size).toBe(2);
-  });
-
-  test('to an unavailable directory warns in Upcoming and Settings, and keeps the last date', async () => {
-    const services = await launchApp({ documents: [createBillInput()] });
-    await selectWeeklyBackup();
-    services.backupDirectory.setAvailable(false);
-
-    services.clock.setNow('2027-01-17T08:00');
-    await restartApp(services);
-    expect(screen.getByText('The backup didn’t work')).toBeVisible();
-
-    await openTab('Settings');
-    expect(getRowValue('The backup didn’t work')).toBe('Backed up 8 days ago');
-  });
-
-  test('is not switched on with a directory that cannot be written', async () => {
-    const services = await launchApp();
-    services.backupDirectory.setAvailable(false);
-
-    await selectWeeklyBackup();
-
-    expect(screen.getByText(/^Couldn’t write to that folder/)).toBeVisible();
-    expect(listCheckedLabels('radio')).toEqual(['Manual only']);
   });
 });
 

@@ -1,5 +1,4 @@
-import ICAL from 'ical.js';
-
+import { listAlarmHours, parseSharedEvents } from '../calendarEvents';
 import {
   createBillInput,
   createContractInput,
@@ -7,18 +6,6 @@ import {
   createWarrantyInput,
 } from '../factories';
 import { chooseCommand, launchApp, openTab, pickDate, pressButton } from './support';
-
-/** The events of the file that was shared last, as an independent parser reads them. */
-function parseSharedEvents({ sharing }) {
-  const text = Buffer.from(sharing.sharedFiles.at(-1).bytes).toString();
-  const components = new ICAL.Component(ICAL.parse(text)).getAllSubcomponents('vevent');
-  return components.map((component) => new ICAL.Event(component));
-}
-
-function listAlarmHours({ component }) {
-  const alarms = component.getAllSubcomponents('valarm');
-  return alarms.map((alarm) => alarm.getFirstPropertyValue('trigger').toSeconds() / 3600);
-}
 
 async function shareBill(title = 'Electricity') {
   const services = await launchApp({ documents: [createBillInput({ title })] });

@@ -1,33 +1,26 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math/range';
 
-import { createWarrantyInput } from '../factories';
-import { createTestServices } from '../fakes/createTestServices';
 import {
   createDamagedFile,
   createFakeImage,
   createFakePdf,
   createTextFile,
-  readFakeImage,
 } from '../fakes/fakeFiles';
 import {
   createLoggedError,
   createQrBillPage,
-  enterManually,
   fillField,
   getButton,
   getField,
   getRowValue,
   getTitle,
   importFile,
-  installApp,
   INVOICE_PAGE,
   launchApp,
   listCheckedLabels,
   openCapture,
-  performAccessibilityAction,
   pressButton,
-  renderApp,
   selectRadio,
   sendSystemEvent,
 } from './support';
@@ -73,11 +66,16 @@ describe('import', () => {
     expect(getField('Amount')).toHaveDisplayValue('248.00');
   });
 
-  test('a locked PDF opens Review with the cause, and is kept unchanged', async () => {
+  test('a locked PDF opens Review with the cause', async () => {
+    await importFile(await launchApp(), createFakePdf([INVOICE_PAGE], { isLocked: true }));
+
+    expect(screen.getByText(/This PDF has a password/)).toBeVisible();
+  });
+
+  test('a locked PDF is kept unchanged', async () => {
     const services = await launchApp();
     const lockedPdf = createFakePdf([INVOICE_PAGE], { isLocked: true });
     await importFile(services, lockedPdf);
-    expect(screen.getByText(/This PDF has a password/)).toBeVisible();
 
     await selectRadio('Other');
     await fillField('Title', 'Payslip');
@@ -157,137 +155,5 @@ describe('Analysis', () => {
     expect(screen.getByText(TEXT_UNREADABLE_MESSAGE)).toBeVisible();
     expect(getField('Title')).toHaveDisplayValue('');
     expect(listCheckedLabels('radio')).toEqual([]);
-  });
-});
-
-describe('the pages of a saved document', () => {
-  const PHOTO = createFakeImage({ width: 1000, height: 1500 });
-
-  async function openPages(files) {
-    const services = await launchApp({ documents: [{ ...createWarrantyInput(), files }] });
-    await pressButton('Espresso machine');
-    await pressButton('Edit');
-    await pressButton('Edit pages');
-    return services;
-  }
-
-  async function savePages() {
-    await pressButton('Done');
-    await pressButton('Save');
-  }
-
-  function listStoredImages({ fileSystem }) {
-    const uris = fileSystem.listAllFiles(fileSystem.documentDirectoryUri);
-    return uris.map((uri) => readFakeImage(fileSystem, uri));
-  }
-
-  test('a thumbnail opens its page on the full screen', async () => {
-    await launchApp({ documents: [{ ...createWarrantyInput(), files: [PHOTO, PHOTO] }] });
-    await pressButton('Espresso machine');
-
-    await pressButton('Page 2 of 2');
-
-    expect(getTitle()).toBe('Page 2 of 2');
-  });
-
-  test('a page can be added', async () => {
-    const services = await openPages([PHOTO]);
-    services.filePicker.queuePhotos([PHOTO]);
-
-    await pressButton('Add pages');
-    await pressButton('Choose photos');
-    await savePages();
-
-    expect(getButton('Page 2 of 2')).toBeVisible();
-    expect(listStoredImages(services)).toHaveLength(2);
-  });
-
-  test('a page can be cropped', async () => {
-    const services = await openPages([PHOTO]);
-
-    await pressButton('Crop or rotate: Page 1');
-    for (const corner of screen.getAllByRole('slider'))
-      await performAccessibilityAction(corner, 'decrement');
-    await pressButton('Done');
-    await savePages();
-
-    expect(listStoredImages(services)).toMatchObject([{ width: 960, height: 1440 }]);
-  });
-
-  test('a page can be rotated', async () => {
-    const services = await openPages([PHOTO]);
-
-    await pressButton('Crop or rotate: Page 1');
-    await pressButton('Rotate');
-    await pressButton('Done');
-    await savePages();
-
-    expect(listStoredImages(services)).toMatchObject([{ width: 1500, height: 1000 }]);
-  });
-
-  test('removing a page deletes its file', async () => {
-    const services = await openPages([PHOTO, createFakeImage({ lines: ['second'] })]);
-
-    await pressButton('Remove: Page 1');
-    await pressButton('Remove');
-    await savePages();
-
-    expect(listStoredImages(services)).toMatchObject([{ lines: ['second'] }]);
-  });
-
-  test('a removal that is discarded keeps the page', async () => {
-    const services = await openPages([PHOTO]);
-    await pressButton('Remove: Page 1');
-    await pressButton('Remove');
-    await pressButton('Done');
-
-    await pressButton('Close');
-    await pressButton('Discard');
-
-    expect(getButton('Page 1 of 1')).toBeVisible();
-    expect(listStoredImages(services)).toHaveLength(1);
-  });
-});
-
-describe('a file from another app', () => {
-  const BILL_PDF = createFakePdf([createQrBillPage()]);
-
-  test('is analyzed on a cold start', async () => {
-    const services = await installApp();
-    services.incomingFiles.sendFiles([BILL_PDF]);
-
-    await renderApp(services);
-
-    expect(getField('Amount')).toHaveDisplayValue('120.50');
-  });
-
-  test('is analyzed above an open draft, which keeps its input', async () => {
-    const services = await launchApp();
-    await enterManually('Other', 'Passport');
-
-    await sendSystemEvent(() => services.incomingFiles.sendFiles([BILL_PDF]));
-    await pressButton('Save');
-    await pressButton('Back');
-
-    expect(getField('Title')).toHaveDisplayValue('Passport');
-  });
-
-  test('waits until onboarding is complete', async () => {
-    const services = createTestServices();
-    services.incomingFiles.sendFiles([BILL_PDF]);
-    await renderApp(services);
-
-    await pressButton('Continue');
-    await pressButton('Continue');
-
-    expect(getField('Amount')).toHaveDisplayValue('120.50');
-  });
-
-  test('is reported when it cannot be copied', async () => {
-    const services = await launchApp();
-
-    await sendSystemEvent(() => services.incomingFiles.sendError(new Error('EACCES')));
-
-    expect(screen.getByText(/^Couldn’t open that file/)).toBeVisible();
   });
 });

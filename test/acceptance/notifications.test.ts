@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBillInput, createWarrantyInput } from '../factories';
-import { createFakePdf } from '../fakes/fakeFiles';
 import {
+  BILL_PDF,
   createLoggedError,
-  createQrBillPage,
   enterManually,
   getField,
   getRowValue,
@@ -28,14 +27,16 @@ import {
 const BILL = { ...createBillInput(), id: 'bill' };
 
 function respondToNotification(services, action, documentIds = [BILL.id]) {
-  return sendSystemEvent(() => services.notificationScheduler.respond({ action, documentIds }));
+  return sendSystemEvent(() =>
+    services.notificationScheduler.sendResponse({ action, documentIds }),
+  );
 }
 
 test('a reminder says what is due, how much and when', async () => {
   const { clock, notificationScheduler } = await launchApp({ documents: [BILL] });
 
   clock.setNow('2027-01-29T09:00');
-  const [{ title, body }] = notificationScheduler.deliverDue();
+  const [{ title, body }] = notificationScheduler.deliverDueRequests();
 
   expect(title).toBe('Electricity');
   expect(normalizeSpaces(body)).toBe('CHF 120.50 · Due in 7 days, on 5 February');
@@ -68,7 +69,7 @@ describe('with notifications denied', () => {
   });
 
   test('saving still works', async () => {
-    await importFile(await launchWithoutPermission(), createFakePdf([createQrBillPage()]));
+    await importFile(await launchWithoutPermission(), BILL_PDF);
 
     await pressButton('Save');
 
@@ -131,7 +132,7 @@ test('"Mark paid" pays the bill and cancels its other reminders', async () => {
 test('"Remind me tomorrow" adds a reminder that survives a restart', async () => {
   const services = await launchApp({ documents: [BILL] });
   services.clock.setNow('2027-01-29T09:00');
-  services.notificationScheduler.deliverDue();
+  services.notificationScheduler.deliverDueRequests();
 
   await respondToNotification(services, 'snooze');
   expect(screen.getByText('We’ll remind you again tomorrow.')).toBeVisible();
@@ -156,7 +157,7 @@ describe('a scheduling failure', () => {
     const scheduling = jest
       .spyOn(services.notificationScheduler, 'scheduleNotification')
       .mockRejectedValue(createLoggedError('scheduleNotification failed'));
-    await importFile(services, createFakePdf([createQrBillPage()]));
+    await importFile(services, BILL_PDF);
     await pressButton('Save');
     await pressButton('Back');
     scheduling.mockRestore();
@@ -202,7 +203,9 @@ describe('the reminder check', () => {
     await leaveAndReturn(services);
     services.clock.setNow('2027-01-09T08:01');
 
-    expect(services.notificationScheduler.deliverDue()).toMatchObject([{ title: 'Test reminder' }]);
+    expect(services.notificationScheduler.deliverDueRequests()).toMatchObject([
+      { title: 'Test reminder' },
+    ]);
   });
 });
 

@@ -1,28 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
+import { decodeQrCode } from '../decodeQrCode';
 import { createFakePdf } from '../fakes/fakeFiles';
 import {
+  BILL_PDF,
   createQrBillInput,
   createQrBillPage,
   createQrPayload,
   getButton,
-  getField,
   getTitle,
   IBAN,
-  importFile,
   launchApp,
   leaveAndReturn,
-  listRows,
-  pickDate,
   pressButton,
   queryButton,
   REFERENCE,
-  swipeRow,
-  toggleCheckbox,
 } from './support';
-import { decodeQrCode } from './support/decodeQrCode';
-
-const BILL_PDF = createFakePdf([createQrBillPage()]);
 
 describe('the Pay sheet', () => {
   async function openPaySheet(overrides = {}, files = [BILL_PDF]) {
@@ -32,10 +25,10 @@ describe('the Pay sheet', () => {
     return services;
   }
 
-  function decodeShownCode() {
+  async function decodeShownCode() {
     const image = screen.getByRole('img', { name: 'Swiss QR code' });
     const [svg] = image.queryAll(({ props }) => 'xml' in props);
-    return decodeQrCode(svg.props.xml);
+    return (await decodeQrCode(svg.props.xml)).text;
   }
 
   test('shows a code that decodes to the scanned payload', async () => {
@@ -91,7 +84,7 @@ describe('the Pay sheet', () => {
     await pressButton('Send to my banking app');
 
     expect(sharing.sharedFiles[0].bytes).not.toEqual(original.bytes);
-    expect(await decodeQrCode(printer.createdPdfs[0].html)).toBe(createQrPayload());
+    expect((await decodeQrCode(printer.createdPdfs[0].html)).text).toBe(createQrPayload());
   });
 
   test('asks "Did you pay?" on return from another app, and "Yes" marks the bill paid', async () => {
@@ -111,112 +104,5 @@ describe('the Pay sheet', () => {
     await pressButton('Not yet');
 
     expect(getButton('Mark done')).toBeVisible();
-  });
-});
-
-describe('a dunning letter', () => {
-  async function importDunningLetter(services) {
-    const page = createQrBillPage({
-      amount: '140.50',
-      billingInformation: '//S1/11/270109/40/0:10',
-    });
-    await importFile(services, createFakePdf([page]));
-  }
-
-  async function reviewForUnpaidBill() {
-    const unpaidBill = { ...createQrBillInput({ dueDate: '2027-01-02' }), files: [BILL_PDF] };
-    const services = await launchApp({ documents: [unpaidBill] });
-    await importDunningLetter(services);
-  }
-
-  test('for a paid bill says when it was paid', async () => {
-    const services = await launchApp({ now: '2027-01-03T10:00', documents: [createQrBillInput()] });
-    await swipeRow('Electricity', 'Mark done');
-    await leaveAndReturn(services, '2027-01-09T10:00');
-
-    await importDunningLetter(services);
-
-    expect(screen.getByText('You paid this on 3 January')).toBeVisible();
-  });
-
-  test('"Open it" shows the saved bill above the draft', async () => {
-    await reviewForUnpaidBill();
-
-    await pressButton('Open it');
-    expect(screen.getByText('Was due Saturday 2 January 2027')).toBeVisible();
-
-    await pressButton('Back');
-    expect(getField('Amount')).toHaveDisplayValue('140.50');
-  });
-
-  test('"Update it" gives the saved bill the new amount, date and page', async () => {
-    await reviewForUnpaidBill();
-
-    await pressButton('Update it');
-    await pressButton('Save');
-    expect(getButton('Page 2 of 2')).toBeVisible();
-
-    await pressButton('Back');
-    expect(listRows()).toEqual(['Electricity, CHF 140.50, Due 19 Jan, in 10 days, Bill']);
-  });
-
-  test('Save without a choice adds a second bill', async () => {
-    await reviewForUnpaidBill();
-
-    await pressButton('Save');
-    await pressButton('Back');
-
-    expect(listRows()).toEqual([
-      expect.stringContaining('CHF 120.50'),
-      expect.stringContaining('CHF 140.50'),
-    ]);
-  });
-});
-
-describe('a letter with several slips', () => {
-  async function importSlips(amounts) {
-    const services = await launchApp();
-    await importFile(
-      services,
-      createFakePdf(amounts.map((amount) => createQrBillPage({ amount }))),
-    );
-    return services;
-  }
-
-  test('each ticked slip becomes a bill, also when two have the same payload', async () => {
-    await importSlips(['900.00', '450.00', '450.00']);
-
-    await toggleCheckbox('CHF 900.00');
-    await pressButton('Review 2 bills');
-    await pressButton('Save and review the next');
-    await pickDate('Due date', '2027-03-31');
-    await pressButton('Save');
-
-    expect(listRows()).toEqual([
-      expect.stringContaining('CHF 450.00, Due 5 Feb'),
-      expect.stringContaining('CHF 450.00, Due 31 Mar'),
-    ]);
-  });
-
-  test('an instalment is not reported as a duplicate of the one before it', async () => {
-    await importSlips(['450.00', '450.00']);
-
-    await pressButton('Review 2 bills');
-    await pressButton('Save and review the next');
-
-    expect(getTitle()).toBe('Bill 2 of 2');
-    expect(screen.queryByText(/^You already have this bill/)).toBeNull();
-  });
-
-  test('discarding a later instalment leaves the saved one its pages', async () => {
-    const { fileSystem } = await importSlips(['450.00', '450.00']);
-    await pressButton('Review 2 bills');
-    await pressButton('Save and review the next');
-
-    await pressButton('Close');
-    await pressButton('Discard');
-
-    expect(listRows()).toHaveLength(1);
-    expect(fileSystem.listAllFiles(fileSystem.documentDirectoryUri)).toHaveLength(1);
   });
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakePdf } from '../fakes/fakeFiles';
 import {
+  BILL_PDF,
   chooseCommand,
   chooseOption,
   closeApp,
@@ -41,7 +42,7 @@ function listDueDates() {
 
 describe('in Review', () => {
   async function reviewQuarterlyBill() {
-    await importFile(await launchApp(), createFakePdf([createQrBillPage()]));
+    await importFile(await launchApp(), BILL_PDF);
     await fillField('Title', 'Electricity');
     await chooseOption('Repeats', 'Quarterly');
   }
@@ -80,10 +81,10 @@ describe('the next period', () => {
     await closeApp();
 
     services.clock.setNow('2027-04-13T09:00');
-    const { body, documentIds } = services.notificationScheduler.deliverDue().at(-1);
+    const { body, documentIds } = services.notificationScheduler.deliverDueRequests().at(-1);
     expect(body).toContain('Due in 7 days, on 20 April');
 
-    services.notificationScheduler.respond({ action: 'open', documentIds });
+    services.notificationScheduler.sendResponse({ action: 'open', documentIds });
     await renderApp(services);
     expect(screen.getByText('Due Tuesday 20 April 2027')).toBeVisible();
   });
@@ -175,10 +176,7 @@ describe('the payment slip', () => {
   });
 
   test('that pays into another account is pointed out in Review', async () => {
-    const { filePicker } = await launchWithRent({ reusesPaymentSlip: false });
-    await swipeRow('Rent', 'Mark done');
-    await pressButton('Rent');
-    await pressButton('Pay');
+    const { filePicker } = await paySecondPeriod(false);
 
     filePicker.queueDocuments([
       createFakePdf([createQrBillPage({ iban: 'CH7731742000058204417' })]),

@@ -3,10 +3,10 @@ import { range } from 'es-toolkit/math/range';
 
 import { storeDocuments } from '../../src/actions/documents/storeDocuments';
 import { updateSettings } from '../../src/actions/updateSettings';
-import { createBillInput, createTestContext, loadDocument, saveInput } from '../factories';
-import { createFakePdf } from '../fakes/fakeFiles';
+import { createBillInput } from '../factories';
+import { createTestContext, loadDocument, saveInput } from '../testContext';
 import {
-  createQrBillPage,
+  BILL_PDF,
   focusField,
   importFile,
   launchApp,
@@ -88,7 +88,7 @@ describe('typing in Review', () => {
   }
 
   test.each(['Title', 'Amount', 'IBAN'])('renders %s and no other field', async (label) => {
-    await importFile(await launchApp(), createFakePdf([createQrBillPage()]));
+    await importFile(await launchApp(), BILL_PDF);
     await focusField(label);
     const previousProps = collectPropsByLabel();
 

@@ -32,8 +32,8 @@ async function openSettings(documents = [createBillInput()]) {
   return services;
 }
 
-describe('a change applies at once', () => {
-  test('the language, to the screens and to pending notifications', async () => {
+describe('without a restart', () => {
+  test('the language applies to the screens and to pending notifications', async () => {
     const { notificationScheduler } = await openSettings();
 
     await chooseOption('Language', 'Deutsch');
@@ -42,7 +42,7 @@ describe('a change applies at once', () => {
     expect(notificationScheduler.pendingRequests[0].body).toMatch(/5\.\sFebruar/);
   });
 
-  test('the theme, to the screens and to system views', async () => {
+  test('the theme applies to the screens and to system views', async () => {
     const { appLifecycle } = await openSettings();
 
     await chooseOption('Theme', 'Dark');
@@ -51,7 +51,7 @@ describe('a change applies at once', () => {
     expect(appLifecycle.colorScheme).toBe('dark');
   });
 
-  test('the time of day', async () => {
+  test('the time of day moves pending notifications', async () => {
     const services = await openSettings();
 
     await pickDate('Time of day', '18:30');
@@ -59,7 +59,7 @@ describe('a change applies at once', () => {
     expect(listNotificationTimes(services)[0]).toBe('2027-01-29 18:30');
   });
 
-  test('the reminder switch', async () => {
+  test('the reminder switch cancels and restores all notifications', async () => {
     const services = await openSettings();
 
     await toggleSwitch('Reminders');
@@ -69,7 +69,7 @@ describe('a change applies at once', () => {
     expect(listNotificationTimes(services)).toContain('2027-01-29 09:00');
   });
 
-  test('the follow-up switch', async () => {
+  test('the follow-up switch cancels the follow-ups', async () => {
     const services = await openSettings();
     expect(listNotificationTimes(services)).toContain('2027-02-06 09:00');
 
@@ -78,7 +78,7 @@ describe('a change applies at once', () => {
     expect(listNotificationTimes(services)).toEqual(['2027-01-29 09:00', '2027-02-04 09:00']);
   });
 
-  test('a default reminder, to the documents that have none of their own', async () => {
+  test('a default reminder applies to the documents that have none of their own', async () => {
     const services = await openSettings([
       createOtherInput({ expiryDate: '2027-08-31' }),
       createOtherInput({ expiryDate: '2027-12-31', reminderOffsets: [7] }),

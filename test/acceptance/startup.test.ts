@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createBillInput } from '../factories';
 import { createTestServices } from '../fakes/createTestServices';
-import { createFakePdf } from '../fakes/fakeFiles';
 import {
+  BILL_PDF,
   createLoggedError,
-  createQrBillPage,
   expectConsoleMessage,
   fillField,
   getButton,
@@ -68,7 +67,7 @@ test('a bill that is imported after onboarding survives a restart', async () => 
   const services = createTestServices();
   await renderApp(services);
   await completeOnboarding();
-  await importFile(services, createFakePdf([createQrBillPage()]));
+  await importFile(services, BILL_PDF);
   await fillField('Title', 'Electricity');
   await pressButton('Save');
 

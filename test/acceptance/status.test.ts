@@ -115,7 +115,7 @@ describe('Delete', () => {
     await openTab('Folders');
     expect(getButton('Bills, 0 documents')).toBeVisible();
     services.clock.setNow('2027-12-31T09:00');
-    expect(services.notificationScheduler.deliverDue()).toEqual([]);
+    expect(services.notificationScheduler.deliverDueRequests()).toEqual([]);
   });
 
   test('removes its files and its recognized text', async () => {

@@ -4,8 +4,7 @@ import { discardExport, exportArchive } from '../../src/actions/backup/exportArc
 import { importArchive, type ImportMode } from '../../src/actions/backup/importArchive';
 import { inspectArchive } from '../../src/actions/backup/inspectArchive';
 import type { ArchiveOptions } from '../../src/actions/backup/progress';
-import { createTestContext } from '../factories';
-import type { TestContext } from './household';
+import { createTestContext, type TestContext } from '../testContext';
 
 export async function exportBytes(context: TestContext) {
   const archive = await exportArchive(context);

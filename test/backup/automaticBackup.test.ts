@@ -3,12 +3,13 @@ import { range } from 'es-toolkit/math/range';
 import { chooseBackupDirectory } from '../../src/actions/backup/chooseBackupDirectory';
 import { backUpNow, runAutomaticBackup } from '../../src/actions/backup/runAutomaticBackup';
 import { deleteDocument } from '../../src/actions/documents/deleteDocument';
+import { loadSettings } from '../../src/actions/loadSettings';
 import { updateSettings } from '../../src/actions/updateSettings';
-import { getSettings } from '../../src/database/settings';
-import { createOtherInput, createTestContext, saveInput } from '../factories';
+import { createOtherInput } from '../factories';
+import { listTemporaryFiles } from '../files';
+import { createTestContext, saveInput, type TestContext } from '../testContext';
 import { restoreOnNewPhone } from './archives';
-import type { TestContext } from './household';
-import { listDocumentIds, listTemporaryFiles } from './state';
+import { listDocumentIds } from './state';
 
 const NOW = '2027-01-09T07:00:00.000Z';
 
@@ -18,10 +19,6 @@ beforeEach(async () => {
   context = await createTestContext();
   backups = context.services.backupDirectory.getFiles();
 });
-
-function readSettings() {
-  return context.database.runQuery(getSettings);
-}
 
 function truncateCopies() {
   const { backupDirectory, fileSystem } = context.services;
@@ -34,7 +31,7 @@ describe('chooseBackupDirectory', () => {
   test('stores the directory and clears the warning', async () => {
     await updateSettings(context, { hasBackupFailed: true });
     expect(await chooseBackupDirectory(context)).toBe(true);
-    expect(await readSettings()).toMatchObject({
+    expect(await loadSettings(context)).toMatchObject({
       backupDirectoryUri: 'content://backups',
       backupDirectoryName: 'Backups',
       hasBackupFailed: false,
@@ -57,7 +54,7 @@ describe('chooseBackupDirectory', () => {
   ])('rejects a directory that %s', async (_description, breakDirectory) => {
     breakDirectory();
     await expect(chooseBackupDirectory(context)).rejects.toThrow();
-    expect(await readSettings()).toMatchObject({ backupDirectoryUri: null });
+    expect(await loadSettings(context)).toMatchObject({ backupDirectoryUri: null });
   });
 });
 
@@ -67,7 +64,7 @@ describe('a weekly backup', () => {
     await updateSettings(context, { backupMode: 'weekly' });
   });
 
-  async function openAppOn(...dates: string[]) {
+  async function runBackupsOn(...dates: string[]) {
     for (const date of dates) {
       context.services.clock.setNow(`${date}T08:00`);
       await runAutomaticBackup(context);
@@ -80,11 +77,11 @@ describe('a weekly backup', () => {
 
   test('sets lastBackupAt', async () => {
     await runAutomaticBackup(context);
-    expect(await readSettings()).toMatchObject({ lastBackupAt: NOW });
+    expect(await loadSettings(context)).toMatchObject({ lastBackupAt: NOW });
   });
 
   test('runs only when it is due', async () => {
-    await openAppOn('2027-01-09', '2027-01-15', '2027-01-16');
+    await runBackupsOn('2027-01-09', '2027-01-15', '2027-01-16');
     expect(listBackupDates()).toEqual(['2027-01-09', '2027-01-16']);
   });
 
@@ -99,25 +96,25 @@ describe('a weekly backup', () => {
   });
 
   test('keeps the three latest files', async () => {
-    await openAppOn('2027-01-09', '2027-01-16', '2027-01-23', '2027-01-30');
+    await runBackupsOn('2027-01-09', '2027-01-16', '2027-01-23', '2027-01-30');
     expect(listBackupDates()).toEqual(['2027-01-16', '2027-01-23', '2027-01-30']);
   });
 
   test('does not keep a file for the date of a wrong clock', async () => {
-    await openAppOn('2037-01-09', '2027-01-16', '2027-01-23', '2027-01-30');
+    await runBackupsOn('2037-01-09', '2027-01-16', '2027-01-23', '2027-01-30');
     expect(listBackupDates()).toEqual(['2027-01-16', '2027-01-23', '2027-01-30']);
   });
 
   test('keeps the files of the phone that this one was set up from', async () => {
-    await openAppOn('2027-01-09');
+    await runBackupsOn('2027-01-09');
     context.services.deviceInfo.setDeviceId('new-phone');
-    await openAppOn('2027-01-16', '2027-01-23', '2027-01-30', '2027-02-06');
+    await runBackupsOn('2027-01-16', '2027-01-23', '2027-01-30', '2027-02-06');
     expect(listBackupDates()).toEqual(['2027-01-09', '2027-01-23', '2027-01-30', '2027-02-06']);
   });
 
   test('keeps a manual export in the same directory', async () => {
     backups.set('due-dates-2026-05-01.zip', new Uint8Array());
-    await openAppOn('2027-01-09', '2027-01-16', '2027-01-23', '2027-01-30');
+    await runBackupsOn('2027-01-09', '2027-01-16', '2027-01-23', '2027-01-30');
     expect(listBackupDates()).toContain('2026-05-01');
   });
 
@@ -137,17 +134,17 @@ describe('a weekly backup', () => {
     ['the phone is full', () => context.services.fileSystem.setFreeBytes(0)],
     ['the copy is incomplete', truncateCopies],
   ])('warns, and keeps lastBackupAt and all files, when %s', async (_cause, arrangeFailure) => {
-    await openAppOn('2026-12-26', '2027-01-02', '2027-01-09');
+    await runBackupsOn('2026-12-26', '2027-01-02', '2027-01-09');
     await arrangeFailure();
-    await openAppOn('2027-01-16');
-    expect(await readSettings()).toMatchObject({ lastBackupAt: NOW, hasBackupFailed: true });
+    await runBackupsOn('2027-01-16');
+    expect(await loadSettings(context)).toMatchObject({ lastBackupAt: NOW, hasBackupFailed: true });
     expect(listBackupDates()).toEqual(['2026-12-26', '2027-01-02', '2027-01-09']);
   });
 
   test('clears the warning when it succeeds again', async () => {
     await updateSettings(context, { hasBackupFailed: true });
     await runAutomaticBackup(context);
-    expect(await readSettings()).toMatchObject({ hasBackupFailed: false });
+    expect(await loadSettings(context)).toMatchObject({ hasBackupFailed: false });
   });
 
   test('retries a failed backup although a manual export has set lastBackupAt', async () => {

@@ -5,11 +5,13 @@ import { unzipSync } from 'fflate';
 import { discardExport, exportArchive } from '../../src/actions/backup/exportArchive';
 import { deleteDocument } from '../../src/actions/documents/deleteDocument';
 import { updateSettings } from '../../src/actions/updateSettings';
-import { createBillInput, createContractInput, createTestContext, saveInput } from '../factories';
+import { createBillInput, createContractInput } from '../factories';
+import { listStoredFiles, listTemporaryFiles } from '../files';
+import { createTestContext, saveInput, type TestContext } from '../testContext';
 import { exportBytes, readJson, restoreOnNewPhone } from './archives';
 import { createCheckpoint } from './checkpoint';
-import { createHousehold, type TestContext } from './household';
-import { listStoredFiles, listTemporaryFiles, readState } from './state';
+import { createHousehold } from './household';
+import { readState } from './state';
 
 let context: TestContext;
 let restoreCheckpoint: () => Promise<void>;

@@ -4,13 +4,11 @@ import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
 import { resolveLocalUri } from '../../src/actions/files/fileLocations';
-import { startApp } from '../../src/actions/startApp';
 import type { SqlValue } from '../../src/services/storage';
-import { createTestContext } from '../factories';
 import { createTestServices } from '../fakes/createTestServices';
 import expected from '../fixtures/version-1/expected.json';
+import { createTestContext, startTestApp, type TestContext } from '../testContext';
 import { exportBytes, restoreOnNewPhone } from './archives';
-import type { TestContext } from './household';
 import { listScheduledReminders, readState } from './state';
 
 // Version 1 wrote these fixtures, and users hold such files. A failure here calls for a migration or
@@ -52,7 +50,7 @@ async function openFrozenDatabase(): Promise<TestContext> {
     const localUri = `attachments/${fileName}`;
     fileSystem.writeBytes(resolveLocalUri(fileSystem, localUri), readFixture(localUri));
   }
-  return { ...(await startApp(services)), services };
+  return startTestApp(services);
 }
 
 describe.each([

@@ -4,44 +4,16 @@ import {
   markDocumentDone,
 } from '../../src/actions/documents/changeStatus';
 import { deleteDocument } from '../../src/actions/documents/deleteDocument';
-import { refreshDocuments } from '../../src/actions/documents/refreshDocuments';
-import { createLocalUri, getFileName } from '../../src/actions/files/fileLocations';
 import { updateSettings } from '../../src/actions/updateSettings';
-import type { LocatedFile } from '../../src/domain/attachments';
 import {
   createBillInput,
   createContractInput,
   createOtherInput,
-  createTestContext,
   createWarrantyInput,
-  saveInput,
 } from '../factories';
-import { createFakeImage, createFakePdf } from '../fakes/fakeFiles';
-
-export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
-
-/** Writes a file as an open draft holds it. */
-export function stageFile(
-  context: TestContext,
-  content: Uint8Array,
-  overrides: Partial<LocatedFile> = {},
-): LocatedFile {
-  const mime = overrides.mime ?? 'image/jpeg';
-  const localUri = createLocalUri(mime);
-  const uri = `${context.stagingDirectoryUri}/${getFileName(localUri)}`;
-  context.services.fileSystem.writeBytes(uri, content);
-  const size = { width: 1414, height: 2000, bytes: content.length };
-  return { uri, localUri, mime, ...size, pageCount: 1, qrPayloads: [], ...overrides };
-}
-
-export function stagePhoto(context: TestContext, text: string): LocatedFile {
-  return stageFile(context, createFakeImage({ lines: [text] }).bytes);
-}
-
-export async function advanceClock(context: TestContext, now: string) {
-  context.services.clock.setNow(now);
-  await refreshDocuments(context);
-}
+import { createFakePdf } from '../fakes/fakeFiles';
+import { stageFile, stagePhoto } from '../files';
+import { createTestContext, openAppOn, saveInput, type TestContext } from '../testContext';
 
 async function saveScannedBill(context: TestContext) {
   const input = createBillInput({
@@ -98,6 +70,6 @@ export async function createHousehold(): Promise<TestContext> {
   await archiveDocument(context, 'passport');
 
   await context.services.fileSystem.deletePath(context.stagingDirectoryUri);
-  await advanceClock(context, '2027-01-09T08:00');
+  await openAppOn(context, '2027-01-09');
   return context;
 }

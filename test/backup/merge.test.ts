@@ -1,14 +1,15 @@
 import { decideContract, markDocumentDone } from '../../src/actions/documents/changeStatus';
 import { deleteDocument } from '../../src/actions/documents/deleteDocument';
 import { updateSettings } from '../../src/actions/updateSettings';
+import { createBillInput, createContractInput, createOtherInput } from '../factories';
+import { listStoredFiles, stagePhoto } from '../files';
 import {
-  createBillInput,
-  createContractInput,
-  createOtherInput,
   createTestContext,
   loadDocument,
+  openAppOn,
   saveInput,
-} from '../factories';
+  type TestContext,
+} from '../testContext';
 import {
   editText,
   exportBytes,
@@ -17,8 +18,7 @@ import {
   mergeInto,
   restoreOnNewPhone,
 } from './archives';
-import { advanceClock, stagePhoto, type TestContext } from './household';
-import { listDocumentIds, listStoredFiles, readState } from './state';
+import { listDocumentIds, readState } from './state';
 
 let local: TestContext;
 let remote: TestContext;
@@ -95,7 +95,7 @@ test('a document with the same updatedAt is ignored', async () => {
 
 test('a later automatic expiry does not replace Paid', async () => {
   await markDocumentDone(local, 'bill');
-  await advanceClock(remote, '2027-03-01T08:00');
+  await openAppOn(remote, '2027-03-01');
   await mergeInto(local, remote);
   expect(await loadDocument(local, 'bill')).toMatchObject({ status: 'done' });
 });
@@ -137,7 +137,7 @@ describe('deadline events', () => {
 
   test('the events of an older contract are added', async () => {
     await decideContract(remote, 'contract', 'kept');
-    await advanceClock(local, '2027-01-10T08:00');
+    await openAppOn(local, '2027-01-10');
     await saveInput(local, createContractInput({ title: 'Renamed' }), { id: 'contract' });
     await mergeInto(local, remote);
     expect(await listOutcomes(local)).toEqual(['2027-02-01 kept']);
@@ -145,27 +145,27 @@ describe('deadline events', () => {
 
   test('Kept replaces missed', async () => {
     await decideContract(remote, 'contract', 'kept');
-    await advanceClock(local, '2027-02-10T08:00');
+    await openAppOn(local, '2027-02-10');
     await mergeInto(local, remote);
     expect(await listOutcomes(local)).toEqual(['2027-02-01 kept']);
   });
 
   test('missed does not replace Kept', async () => {
     await decideContract(local, 'contract', 'kept');
-    await advanceClock(remote, '2027-02-10T08:00');
+    await openAppOn(remote, '2027-02-10');
     await mergeInto(local, remote);
     expect(await listOutcomes(local)).toEqual(['2027-02-01 kept']);
   });
 
   test("deadlines that the other phone's wrong clock missed are not added", async () => {
-    await advanceClock(remote, '2037-01-09T08:00');
+    await openAppOn(remote, '2037-01-09');
     await mergeInto(local, remote);
     expect(await listOutcomes(local)).toEqual([]);
   });
 
   test('a document that is no longer a contract gets no events', async () => {
     await decideContract(remote, 'contract', 'kept');
-    await advanceClock(local, '2027-01-10T08:00');
+    await openAppOn(local, '2027-01-10');
     await saveInput(local, createOtherInput(), { id: 'contract' });
     await mergeInto(local, remote);
     expect(await listOutcomes(local)).toEqual([]);
@@ -173,7 +173,7 @@ describe('deadline events', () => {
 
   test('a contract that another type replaces loses its events', async () => {
     await decideContract(local, 'contract', 'kept');
-    await advanceClock(remote, '2027-01-10T08:00');
+    await openAppOn(remote, '2027-01-10');
     await saveInput(remote, createOtherInput(), { id: 'contract' });
     await mergeInto(local, remote);
     expect(await listOutcomes(local)).toEqual([]);
@@ -181,15 +181,15 @@ describe('deadline events', () => {
 
   test('a contract that was cancelled here misses no deadline of the old phone', async () => {
     await decideContract(local, 'contract', 'cancelled');
-    await advanceClock(local, '2027-02-10T08:00');
-    await advanceClock(remote, '2027-02-10T08:00');
+    await openAppOn(local, '2027-02-10');
+    await openAppOn(remote, '2027-02-10');
     await mergeInto(local, remote);
     expect(await listOutcomes(local)).toEqual([]);
   });
 
   test('a deadline is no longer missed when the other phone cancelled in time', async () => {
     await decideContract(remote, 'contract', 'cancelled');
-    await advanceClock(local, '2027-02-10T08:00');
+    await openAppOn(local, '2027-02-10');
     await mergeInto(local, remote);
     expect(await listOutcomes(local)).toEqual([]);
   });

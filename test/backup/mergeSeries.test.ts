@@ -1,15 +1,15 @@
 import { markDocumentDone, undoStatusChange } from '../../src/actions/documents/changeStatus';
 import { deleteDocument } from '../../src/actions/documents/deleteDocument';
 import type { BillInput } from '../../src/domain/documentInput';
+import { createBillInput, createWarrantyInput } from '../factories';
 import {
-  createBillInput,
   createTestContext,
-  createWarrantyInput,
   loadDocument,
+  openAppOn,
   saveInput,
-} from '../factories';
+  type TestContext,
+} from '../testContext';
 import { exportBytes, inspectBytes, mergeInto, restoreOnNewPhone } from './archives';
-import { advanceClock, type TestContext } from './household';
 import { listDocumentIds } from './state';
 
 // Both phones start with the periods `rent`, due on 10 January, and `rent_1`, due on 10 February.
@@ -34,15 +34,15 @@ function raiseRent(context: TestContext, amount: number) {
 }
 
 test('periods that both phones generated exist once', async () => {
-  await advanceClock(local, '2027-02-20T08:00');
-  await advanceClock(remote, '2027-02-20T08:00');
+  await openAppOn(local, '2027-02-20');
+  await openAppOn(remote, '2027-02-20');
   await mergeInto(local, remote);
   expect(await listDocumentIds(local)).toEqual(['rent', 'rent_1', 'rent_2']);
 });
 
 test('the newer series applies to periods that only this phone has generated', async () => {
   await raiseRent(remote, 200);
-  await advanceClock(local, '2027-02-20T08:00');
+  await openAppOn(local, '2027-02-20');
   await mergeInto(local, remote);
   expect(await loadDocument(local, 'rent_2')).toMatchObject({ details: { amount: 200 } });
 });
@@ -124,7 +124,7 @@ describe('a deleted period', () => {
 
 test('a series that the other phone ended generates no more periods', async () => {
   await deleteDocument(remote, 'rent_1', { endsSeries: true });
-  await advanceClock(local, '2027-04-20T08:00');
+  await openAppOn(local, '2027-04-20');
   await mergeInto(local, remote);
   expect(await listDocumentIds(local)).toEqual(['rent']);
 });

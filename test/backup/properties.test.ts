@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { updateSettings } from '../../src/actions/updateSettings';
-import { createTestContext } from '../factories';
+import { createTestContext } from '../testContext';
 import { exportBytes, importBytes, restoreOnNewPhone } from './archives';
 import { readState } from './state';
 import { applyUserActions, creations, userActions } from './userActions';

@@ -9,6 +9,7 @@ import {
   MAX_DOCUMENT_COUNT,
 } from '../../src/domain/archive/archiveLimits';
 import { createFakePdf } from '../fakes/fakeFiles';
+import type { TestContext } from '../testContext';
 import {
   editEntries,
   editJson,
@@ -18,7 +19,7 @@ import {
   inspectBytes,
   readJson,
 } from './archives';
-import { createHousehold, type TestContext } from './household';
+import { createHousehold } from './household';
 import { readState } from './state';
 
 let context: TestContext;
@@ -57,32 +58,32 @@ function overrideEntrySize(path: string, entryBytes: number) {
 }
 
 describe('the container', () => {
-  test('a PDF', () => expectRefusal(createFakePdf().bytes, 'notAZip'));
+  test('refuses a PDF', () => expectRefusal(createFakePdf().bytes, 'notAZip'));
 
-  test('an empty file', () => expectRefusal(new Uint8Array(), 'notAZip'));
+  test('refuses an empty file', () => expectRefusal(new Uint8Array(), 'notAZip'));
 
-  test('half a zip', () => expectRefusal(bytes.slice(0, bytes.length / 2), 'truncated'));
+  test('refuses half a zip', () => expectRefusal(bytes.slice(0, bytes.length / 2), 'truncated'));
 
-  test('a zip of other files', () =>
+  test('refuses a zip of other files', () =>
     expectRefusal(zipSync({ 'photo.jpg': strToU8('photo') }), 'notABackup'));
 
-  test("another format's manifest", () =>
+  test("refuses another format's manifest", () =>
     expectRefusal(zipSync({ 'manifest.json': strToU8('{"manifest_version":3}') }), 'notABackup'));
 
-  test('a zip of two backups', () =>
+  test('refuses a zip of two backups', () =>
     expectRefusal(
       zipSync({ 'a/manifest.json': strToU8('{}'), 'b/manifest.json': strToU8('{}') }),
       'notABackup',
     ));
 
-  test.each([0, 2, 1.5, '2.0'])('formatVersion %p', (formatVersion) =>
+  test.each([0, 2, 1.5, '2.0'])('refuses formatVersion %p', (formatVersion) =>
     expectRefusal(
       editText(bytes, 'manifest.json', () => JSON.stringify({ formatVersion })),
       'unknownFormatVersion',
     ),
   );
 
-  test.each(['manifest.json', 'data.json'])('malformed %s', (path) =>
+  test.each(['manifest.json', 'data.json'])('refuses malformed %s', (path) =>
     expectRefusal(
       editText(bytes, path, (text) => text.slice(0, -1)),
       'malformedJson',
@@ -91,7 +92,7 @@ describe('the container', () => {
 });
 
 describe('records', () => {
-  test.each(['null', '[]', '{}', '{"documents":{}}'])('data.json is %s', (text) =>
+  test.each(['null', '[]', '{}', '{"documents":{}}'])('refuses a data.json of %s', (text) =>
     expectRefusal(
       editText(bytes, 'data.json', () => text),
       'invalidRecord',
@@ -126,7 +127,9 @@ describe('records', () => {
     ['attachments.0.mime', 'text/html'],
     ['settings.notifyTime', '25:00'],
     ['settings.language', 'xx'],
-  ])('%s is %j', (path, value) => expectRefusal(setField(path, value), 'invalidRecord'));
+  ])('refuses %s with the value %j', (path, value) =>
+    expectRefusal(setField(path, value), 'invalidRecord'),
+  );
 
   const childEntityNames = [
     'billDetails',
@@ -139,44 +142,44 @@ describe('records', () => {
     'reminders',
   ];
 
-  test.each(['documents', 'billSeries', ...childEntityNames])('a duplicate in %s', (name) =>
+  test.each(['documents', 'billSeries', ...childEntityNames])('refuses a duplicate in %s', (name) =>
     expectRefusal(
       editJson(bytes, 'data.json', (data) => data[name].push(data[name][0])),
       'duplicateRecord',
     ),
   );
 
-  test.each(childEntityNames)('%s of an absent document', (name) =>
+  test.each(childEntityNames)('refuses %s of an absent document', (name) =>
     expectRefusal(setField(`${name}.0.documentId`, 'absent'), 'danglingRecord'),
   );
 
-  test('details of another type', () =>
+  test('refuses details of another type', () =>
     expectRefusal(setField('otherDetails.0.documentId', 'gym'), 'danglingRecord'));
 
-  test('periods of an absent series', () =>
+  test('refuses periods of an absent series', () =>
     expectRefusal(setField('billSeries', []), 'danglingRecord'));
 });
 
 describe('files', () => {
-  test('no data.json', () =>
+  test('refuses an archive without data.json', () =>
     expectRefusal(
       editEntries(bytes, (entries) => delete entries['data.json']),
       'missingFile',
     ));
 
-  test('a missing attachment', () =>
+  test('refuses a missing attachment', () =>
     expectRefusal(
       editEntries(bytes, (entries) => delete entries[filePath]),
       'missingFile',
     ));
 
-  test('an attachment of another size', () =>
+  test('refuses an attachment of another size', () =>
     expectRefusal(
       editEntries(bytes, (entries) => (entries[filePath] = strToU8('shorter'))),
       'alteredFile',
     ));
 
-  test('an attachment with one changed byte', () =>
+  test('refuses an attachment with one changed byte', () =>
     expectRefusal(
       editEntries(bytes, (entries) => entries[filePath]!.fill(0, 20, 21)),
       'alteredFile',
@@ -185,7 +188,7 @@ describe('files', () => {
   test.each([
     ['data.json', 'truncated'],
     ['an attachment', 'alteredFile'],
-  ] as const)('a CRC error of the zip library in %s', (damagedEntry, code) => {
+  ] as const)('refuses a CRC error of the zip library in %s', (damagedEntry, code) => {
     const { zipArchiver } = context.services;
     const { extractArchive } = zipArchiver;
     jest
@@ -197,7 +200,7 @@ describe('files', () => {
     return expectRefusal(bytes, code);
   });
 
-  test('a wrong checksum on the second record of a shared file', () =>
+  test('refuses a wrong checksum on the second record of a shared file', () =>
     expectRefusal(setField('attachments.3.sha256', '0'.repeat(64)), 'alteredFile'));
 });
 
@@ -209,13 +212,14 @@ describe.each([
   'C:\\outside.jpg',
   'file:///sandbox/documents/outside.jpg',
 ])('the path %s', (path) => {
-  test('in an entry', () =>
+  test('is refused in an entry', () =>
     expectRefusal(
       editEntries(bytes, (entries) => (entries[path] = strToU8('content'))),
       'unsafePath',
     ));
 
-  test('in data.json', () => expectRefusal(setField('attachments.0.localUri', path), 'unsafePath'));
+  test('is refused in data.json', () =>
+    expectRefusal(setField('attachments.0.localUri', path), 'unsafePath'));
 });
 
 describe('limits, before the files are extracted', () => {
@@ -228,31 +232,31 @@ describe('limits, before the files are extracted', () => {
     return extractArchive.mock.calls.map(([, , entryPaths]) => entryPaths);
   }
 
-  test('too many documents', async () => {
+  test('refuses too many documents', async () => {
     const documents = new Array(MAX_DOCUMENT_COUNT + 1).fill({});
     await expectRefusal(setField('documents', documents), 'tooManyDocuments');
     expect(listExtractedSelections()).toStrictEqual([['manifest.json'], ['data.json']]);
   });
 
-  test('entries that unpack to more than the limit', async () => {
+  test('refuses entries that unpack to more than the limit', async () => {
     overrideEntrySize(filePath, MAX_ARCHIVE_BYTES);
     await expectRefusal(bytes, 'archiveTooLarge');
     expect(listExtractedSelections()).toStrictEqual([]);
   });
 
-  test('too large a data.json', async () => {
+  test('refuses too large a data.json', async () => {
     overrideEntrySize('data.json', MAX_DATA_BYTES + 1);
     await expectRefusal(bytes, 'dataTooLarge');
     expect(listExtractedSelections()).toStrictEqual([['manifest.json']]);
   });
 
-  test('too little free space', async () => {
+  test('refuses too little free space', async () => {
     jest.spyOn(context.services.fileSystem, 'getFreeBytes').mockResolvedValue(bytes.length);
     await expectRefusal(bytes, 'insufficientSpace');
     expect(listExtractedSelections()).toStrictEqual([['manifest.json'], ['data.json']]);
   });
 
-  test('free space that was used up after the summary', async () => {
+  test('refuses when the free space was used up after the summary', async () => {
     const inspected = await inspectBytes(context, bytes);
     jest.spyOn(context.services.fileSystem, 'getFreeBytes').mockResolvedValue(0);
     await expect(importArchive(context, inspected, 'replace')).rejects.toMatchObject({

@@ -5,7 +5,9 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { deleteDocument } from '../../src/actions/documents/deleteDocument';
 import { getFileName } from '../../src/actions/files/fileLocations';
 import { updateSettings } from '../../src/actions/updateSettings';
-import { createBillInput, createTestContext, loadDocument, saveInput } from '../factories';
+import { createBillInput } from '../factories';
+import { listStoredFiles, listTemporaryFiles, stagePhoto } from '../files';
+import { createTestContext, loadDocument, saveInput, type TestContext } from '../testContext';
 import {
   createArchive,
   editEntries,
@@ -17,14 +19,8 @@ import {
   readJson,
   restoreOnNewPhone,
 } from './archives';
-import { createHousehold, stagePhoto, type TestContext } from './household';
-import {
-  listDocumentIds,
-  listScheduledReminders,
-  listStoredFiles,
-  listTemporaryFiles,
-  readState,
-} from './state';
+import { createHousehold } from './household';
+import { listDocumentIds, listScheduledReminders, readState } from './state';
 
 let source: TestContext;
 let bytes: Uint8Array;

@@ -1,7 +1,7 @@
 import type { Unzipped } from 'fflate';
 
-import { loadDocument } from '../factories';
 import { createFakeImage, createFakePdf } from '../fakes/fakeFiles';
+import { loadDocument } from '../testContext';
 import { createArchive, exportBytes, restoreOnNewPhone } from './archives';
 import { readState } from './state';
 

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { resolveLocalUri } from '../../src/actions/files/fileLocations';
 import { readAllRecords } from '../../src/database/archive/readAllRecords';
-import type { TestContext } from './household';
+import type { TestContext } from '../testContext';
 
 /**
  * Everything that the user stored, in a stable order. Each `localUri` is replaced by the file's
@@ -35,12 +35,4 @@ export async function listDocumentIds(context: TestContext) {
 export async function listScheduledReminders({ database }: TestContext) {
   const { reminders } = await database.runQuery(readAllRecords);
   return sortBy(reminders, ['id']).filter(({ state }) => state === 'scheduled');
-}
-
-export function listStoredFiles({ services: { fileSystem } }: TestContext) {
-  return fileSystem.listAllFiles(fileSystem.documentDirectoryUri);
-}
-
-export function listTemporaryFiles({ services: { fileSystem } }: TestContext) {
-  return fileSystem.listAllFiles(fileSystem.cacheDirectoryUri);
 }

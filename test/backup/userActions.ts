@@ -16,8 +16,8 @@ import { DOCUMENT_SOURCES, DOCUMENT_TYPES, NOTICE_UNITS } from '../../src/domain
 import { documentInputSchema } from '../../src/domain/documentInput';
 import { CURRENCIES, MAX_AMOUNT } from '../../src/domain/money';
 import { BACKUP_MODES, LANGUAGES, THEME_PREFERENCES } from '../../src/domain/settings';
-import { saveInput } from '../factories';
-import { advanceClock, stageFile, type TestContext } from './household';
+import { stageFile } from '../files';
+import { openAppAt, saveInput, type TestContext } from '../testContext';
 
 const CHARACTERS = [...'aZ7 üß’€漢🧾%_"\'\\/\n\r\t\u0301\u2028\uFEFF'];
 
@@ -159,7 +159,7 @@ async function applyUserAction(context: TestContext, action: UserAction) {
   if (action.kind === 'configure') return updateSettings(context, action.settings);
   if (action.kind === 'wait') {
     const now = context.services.clock.getNow().plus({ days: action.days, minutes: 1 });
-    return advanceClock(context, now.toISO()!);
+    return openAppAt(context, now.toISO()!);
   }
   const ids = (await context.database.runQuery(listDocuments)).map(({ id }) => id).sort();
   const id = ids[action.documentIndex % ids.length];

@@ -10,7 +10,6 @@ const PHOTO_SIZE = { width: 3024, height: 4032 };
 const DEFAULT_CODE_BOUNDS: Box = { x: 0.3, y: 0.6, width: 0.2, height: 0.15 };
 
 interface FakeCamera extends Camera, FakePermission {
-  takenPictures: ImageFile[];
   /** Sets what the following pictures show. It does not report the page's codes as scanned. */
   setPageInView(page: FakePage): void;
   /** Reports one scan to the mounted view. */
@@ -50,7 +49,6 @@ export function createFakeCamera(fileSystem: FakeFileSystem): FakeCamera {
     ...createFakePermission(),
     CameraView,
 
-    takenPictures: [],
     setPageInView(page) {
       pageInView = page;
     },
@@ -58,11 +56,7 @@ export function createFakeCamera(fileSystem: FakeFileSystem): FakeCamera {
       getMountedProps().onCodeScanned({ payload, bounds });
     },
     reportError: () => getMountedProps().onError(),
-    async takePicture() {
-      const picture = writeFakeJpeg(fileSystem, { ...PHOTO_SIZE, ...pageInView });
-      camera.takenPictures.push(picture);
-      return picture;
-    },
+    takePicture: async () => writeFakeJpeg(fileSystem, { ...PHOTO_SIZE, ...pageInView }),
   };
   return camera;
 }

@@ -17,8 +17,8 @@ interface FakeNotificationScheduler extends NotificationScheduler, FakePermissio
   readonly labels: NotificationLabels | null;
   deliveredRequests: NotificationRequest[];
   /** Fires the requests that are due by the clock, and returns those that the user sees. */
-  deliverDue(): NotificationRequest[];
-  respond(response: NotificationResponse): void;
+  deliverDueRequests(): NotificationRequest[];
+  sendResponse(response: NotificationResponse): void;
 }
 
 export function createFakeNotificationScheduler(clock: Clock): FakeNotificationScheduler {
@@ -50,7 +50,7 @@ export function createFakeNotificationScheduler(clock: Clock): FakeNotificationS
       return registeredLabels;
     },
     deliveredRequests,
-    deliverDue() {
+    deliverDueRequests() {
       const now = clock.getNow();
       const dueRequests = pendingRequests.filter(({ fireAt }) => fireAt <= now);
       pendingRequests = pendingRequests.filter(({ fireAt }) => fireAt > now);
@@ -58,7 +58,7 @@ export function createFakeNotificationScheduler(clock: Clock): FakeNotificationS
       deliveredRequests.push(...dueRequests);
       return dueRequests;
     },
-    respond: responses.emitEvent,
+    sendResponse: responses.emitEvent,
   };
   // Not a spread: Babel compiles that to a copy, which evaluates the getters only once.
   return Object.assign(scheduler, permission);

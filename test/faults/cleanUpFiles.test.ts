@@ -1,16 +1,13 @@
 import { cleanUpFiles } from '../../src/actions/files/cleanUpFiles';
 import { getPageCacheUri, resolveLocalUri } from '../../src/actions/files/fileLocations';
-import { startApp } from '../../src/actions/startApp';
 import { exportBytes, importBytes } from '../backup/archives';
-import { createHousehold, stagePhoto, type TestContext } from '../backup/household';
-import { listStoredFiles, listTemporaryFiles, readState } from '../backup/state';
-import { createBillInput, createTestContext, saveInput } from '../factories';
+import { createHousehold } from '../backup/household';
+import { readState } from '../backup/state';
+import { createBillInput } from '../factories';
+import { listStoredFiles, listTemporaryFiles, stagePhoto } from '../files';
+import { createTestContext, saveInput, startTestApp, type TestContext } from '../testContext';
 
 const ORPHAN_URI = 'attachments/orphan.jpg';
-
-async function restartApp({ services }: TestContext) {
-  return { ...(await startApp(services)), services };
-}
 
 function writeOrphan({ services: { fileSystem } }: TestContext) {
   fileSystem.writeBytes(resolveLocalUri(fileSystem, ORPHAN_URI), new Uint8Array(1));
@@ -24,7 +21,8 @@ function writeThumbnail({ services: { fileSystem } }: TestContext, localUri: str
 
 let context: TestContext;
 beforeEach(async () => {
-  context = await restartApp(await createTestContext());
+  const { services } = await createTestContext();
+  context = await startTestApp(services);
 });
 
 test('deletes a file that no record refers to, with its thumbnail', async () => {
@@ -36,14 +34,14 @@ test('deletes a file that no record refers to, with its thumbnail', async () => 
 
 test('deletes the drafts of an earlier launch', async () => {
   stagePhoto(context, 'Abandoned');
-  await cleanUpFiles(await restartApp(context));
+  await cleanUpFiles(await startTestApp(context.services));
   expect(listTemporaryFiles(context)).toEqual([]);
 });
 
 test('keeps every file that a record refers to', async () => {
   const household = await createHousehold();
   const expectedFiles = listStoredFiles(household);
-  await cleanUpFiles(await restartApp(household));
+  await cleanUpFiles(await startTestApp(household.services));
   expect(listStoredFiles(household)).toEqual(expectedFiles);
 });
 

@@ -11,9 +11,10 @@ import { updateSettings } from '../../src/actions/updateSettings';
 import { listAllLocalUris } from '../../src/database/attachments';
 import { exportBytes, inspectBytes, readJson } from '../backup/archives';
 import { createCheckpoint } from '../backup/checkpoint';
-import { stagePhoto, type TestContext } from '../backup/household';
-import { listStoredFiles, listTemporaryFiles, readState } from '../backup/state';
-import { createBillInput, createTestContext, createWarrantyInput, saveInput } from '../factories';
+import { readState } from '../backup/state';
+import { createBillInput, createWarrantyInput } from '../factories';
+import { listStoredFiles, listTemporaryFiles, stagePhoto } from '../files';
+import { createTestContext, saveInput, startTestApp, type TestContext } from '../testContext';
 import { createFaultInjector, type Fault } from './faultInjection';
 
 type Action = (context: ActionContext) => Promise<unknown>;
@@ -139,7 +140,7 @@ describe.each([
     const { services, runAction, oldState, newState, operationIndexes } = scenario;
     for (const operationIndex of operationIndexes) {
       const { outcome } = await runAction({ kind: 'termination', operationIndex });
-      const context = { ...(await startApp(services)), services };
+      const context = await startTestApp(services);
       await cleanUpFiles(context);
 
       const referencedUris = await context.database.runQuery(listAllLocalUris);

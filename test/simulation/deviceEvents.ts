@@ -1,10 +1,10 @@
 import { refreshDocuments } from '../../src/actions/documents/refreshDocuments';
+import { loadSettings } from '../../src/actions/loadSettings';
 import { markRemindersSeen } from '../../src/actions/notifications/markRemindersSeen';
 import { startApp } from '../../src/actions/startApp';
-import { getSettings } from '../../src/database/settings';
 import { DAY } from './calendar';
 import { MAX_PENDING_REQUESTS } from './OperatingSystem';
-import type { World } from './World';
+import type { Simulation } from './Simulation';
 
 const ZONES = [
   'Europe/Zurich',
@@ -16,15 +16,16 @@ const ZONES = [
   'Pacific/Auckland',
 ];
 
-export function advanceTime(world: World, instant: number) {
-  const deliveries = world.system.setTime(instant);
-  world.checker.checkDeliveries(deliveries);
+export function advanceTime(simulation: Simulation, instant: number) {
+  const deliveries = simulation.system.setTime(instant);
+  simulation.checker.checkDeliveries(deliveries);
   const latest = deliveries.findLast(({ request }) => request.documentIds.length > 0);
-  if (latest && world.system.permission.isGranted()) world.visibleRequest = latest.request;
+  if (latest && simulation.system.permission.isGranted())
+    simulation.visibleRequest = latest.request;
 }
 
 /** What the app does at launch and at midnight. */
-export async function refreshApp({ context, system }: World) {
+export async function refreshApp({ context, system }: Simulation) {
   await refreshDocuments(context);
   const ids = await system.notificationScheduler.listScheduledIds();
   if (ids.some((id) => id.startsWith('open-app')) && ids.length < MAX_PENDING_REQUESTS - 1) {
@@ -32,45 +33,45 @@ export async function refreshApp({ context, system }: World) {
   }
 }
 
-export async function launchApp(world: World) {
-  world.countEvent('Launches');
-  world.context = await startApp(world.context.services);
-  await refreshApp(world);
+export async function launchApp(simulation: Simulation) {
+  simulation.countEvent('Launches');
+  simulation.context = await startApp(simulation.context.services);
+  await refreshApp(simulation);
 }
 
-export async function closeApp({ context, system }: World) {
+export async function closeApp({ context, system }: Simulation) {
   if (system.discardedCount > 0) throw new Error('The operating system discarded a request');
   await markRemindersSeen(context);
-  const { hasSchedulingFailed } = await context.database.runQuery(getSettings);
+  const { hasSchedulingFailed } = await loadSettings(context);
   if (hasSchedulingFailed) throw new Error('reconcileNotifications set hasSchedulingFailed');
   await context.database.close();
 }
 
 /** The journey takes a day, which exceeds the difference between any two of `ZONES`. */
-function changeZone(world: World) {
-  world.countEvent('Journeys');
-  advanceTime(world, world.system.now + DAY);
-  world.system.setZone(world.random.pickItem(ZONES));
-  world.checker.handleZoneChange();
+function changeZone(simulation: Simulation) {
+  simulation.countEvent('Journeys');
+  advanceTime(simulation, simulation.system.now + DAY);
+  simulation.system.setZone(simulation.random.pickItem(ZONES));
+  simulation.checker.handleZoneChange();
 }
 
-function clearAlarms(world: World) {
-  world.countEvent('Alarm clearings');
-  world.system.clearAlarms();
-  world.checker.allowLoss('alarms cleared');
+function clearAlarms(simulation: Simulation) {
+  simulation.countEvent('Alarm clearings');
+  simulation.system.clearAlarms();
+  simulation.checker.allowLoss('alarms cleared');
 }
 
-function revokePermission(world: World) {
-  world.countEvent('Permission revocations');
-  world.system.permission.setPermission('denied');
+function revokePermission(simulation: Simulation) {
+  simulation.countEvent('Permission revocations');
+  simulation.system.permission.setPermission('denied');
 }
 
 /** What the operating system fires because of the jumps is not checked: no app can prevent it. */
-async function setWrongClockAndCorrect(world: World) {
-  const { random, system, checker } = world;
+async function setWrongClockAndCorrect(simulation: Simulation) {
+  const { random, system, checker } = simulation;
   const correctInstant = system.now;
   const wrongInstant = correctInstant + random.pickItem([-3650, -40, -3, 3, 40, 3650]) * DAY;
-  world.countEvent(wrongInstant > correctInstant ? 'Clock jumps forward' : 'Clock jumps back');
+  simulation.countEvent(wrongInstant > correctInstant ? 'Clock jumps forward' : 'Clock jumps back');
 
   system.setClock(wrongInstant);
   if (random.getBoolean(0.3)) {
@@ -78,23 +79,23 @@ async function setWrongClockAndCorrect(world: World) {
     if (wrongInstant > correctInstant) checker.allowLoss('clock jump');
     return;
   }
-  await launchApp(world);
-  await closeApp(world);
+  await launchApp(simulation);
+  await closeApp(simulation);
   system.setClock(correctInstant);
   checker.allowLoss('launch under a wrong clock');
   checker.forgetDeliveries();
 
-  await launchApp(world);
+  await launchApp(simulation);
   checker.updateExpectations();
-  await closeApp(world);
+  await closeApp(simulation);
 }
 
 /** What can happen to the phone after the user has closed the app. */
-export async function applyRandomDeviceEvents(world: World, probability: number) {
-  const { random, system } = world;
+export async function applyRandomDeviceEvents(simulation: Simulation, probability: number) {
+  const { random, system } = simulation;
   if (random.getBoolean(0.4)) system.permission.setPermission('granted');
-  if (random.getBoolean(probability)) revokePermission(world);
-  if (random.getBoolean(probability)) await setWrongClockAndCorrect(world);
-  if (random.getBoolean(probability)) clearAlarms(world);
-  if (random.getBoolean(probability)) changeZone(world);
+  if (random.getBoolean(probability)) revokePermission(simulation);
+  if (random.getBoolean(probability)) await setWrongClockAndCorrect(simulation);
+  if (random.getBoolean(probability)) clearAlarms(simulation);
+  if (random.getBoolean(probability)) changeZone(simulation);
 }

@@ -15,11 +15,11 @@ describe.each(SHORT_RUNS)('the reminder simulation on $platform', (options) => {
     run = runSimulation(options);
   });
 
-  it('delivers exactly the reminders that the model expects', async () => {
+  test('delivers exactly the reminders that the model expects', async () => {
     await expect(run).resolves.toHaveProperty(['Reminders delivered']);
   });
 
-  it('includes every kind of disturbance', async () => {
+  test('includes every kind of disturbance', async () => {
     expect(Object.keys(await run)).toEqual(
       expect.arrayContaining([
         'Absences of 2 to 8 months',

@@ -14,30 +14,30 @@ import { handleNotificationResponse } from '../../src/actions/notifications/hand
 import { updateSettings } from '../../src/actions/updateSettings';
 import { documents } from '../../src/database/schema/documents';
 import type { Settings } from '../../src/domain/settings';
-import { saveInput } from '../factories';
+import { saveInput } from '../testContext';
 import { generateEdit, generateInput, generateSettingsChange } from './randomInputs';
-import type { World } from './World';
+import type { Simulation } from './Simulation';
 
-type DocumentAction = (world: World, id: string) => Promise<unknown>;
+type DocumentAction = (simulation: Simulation, id: string) => Promise<unknown>;
 
 const IS_OPEN = eq(documents.isOpen, true);
 const IS_CLOSED = eq(documents.isOpen, false);
 
-async function listIds({ context }: World, condition?: SQL) {
+async function listIds({ context }: Simulation, condition?: SQL) {
   const rows = await context.database.runQuery((session) =>
     session.select({ id: documents.id }).from(documents).where(condition).orderBy(documents.id),
   );
   return rows.map(({ id }) => id);
 }
 
-export async function addDocument(world: World) {
-  const id = `document${world.countEvent('Documents added')}`;
-  const input = generateInput(world.random, world.system.today);
-  world.model.addDocument(id, input, world.system.today);
-  await saveInput(world.context, input, { id });
+export async function addDocument(simulation: Simulation) {
+  const id = `document${simulation.countEvent('Documents added')}`;
+  const input = generateInput(simulation.random, simulation.system.today);
+  simulation.model.addDocument(id, input, simulation.system.today);
+  await saveInput(simulation.context, input, { id });
 }
 
-async function editDocument({ random, system, model, context }: World, id: string) {
+async function editDocument({ random, system, model, context }: Simulation, id: string) {
   const input = generateEdit(random, model.getInput(id), system.today);
   const isAfterSeriesEnd =
     input.type === 'bill' &&
@@ -48,7 +48,7 @@ async function editDocument({ random, system, model, context }: World, id: strin
   await saveInput(context, input, { id });
 }
 
-function markDone({ random, system, model, context }: World, id: string) {
+function markDone({ random, system, model, context }: Simulation, id: string) {
   const input = model.getInput(id);
   if (input.type !== 'contract') {
     model.closeDocument(id);
@@ -60,35 +60,35 @@ function markDone({ random, system, model, context }: World, id: string) {
   return decideContract(context, id, decision);
 }
 
-async function markDoneAndUndo(world: World, id: string) {
-  const previous = world.model.getDocument(id);
-  const change = await markDone(world, id);
-  world.checker.updateExpectations();
-  world.model.setDocument(previous);
-  await undoStatusChange(world.context, change!);
+async function markDoneAndUndo(simulation: Simulation, id: string) {
+  const previous = simulation.model.getDocument(id);
+  const change = await markDone(simulation, id);
+  simulation.checker.updateExpectations();
+  simulation.model.setDocument(previous);
+  await undoStatusChange(simulation.context, change!);
 }
 
-function moveToArchive({ model, context }: World, id: string) {
+function moveToArchive({ model, context }: Simulation, id: string) {
   model.closeDocument(id);
   return archiveDocument(context, id);
 }
 
-function restoreFromHistory({ system, model, context }: World, id: string) {
+function restoreFromHistory({ system, model, context }: Simulation, id: string) {
   model.restoreDocument(id, system.today);
   return restoreDocument(context, id);
 }
 
-function removeDocument({ random, system, model, context }: World, id: string) {
+function removeDocument({ random, system, model, context }: Simulation, id: string) {
   const endsSeries = model.getDocument(id).isGenerated && random.getBoolean(0.5);
   if (endsSeries) model.endSeriesBefore(id, system.today);
   model.deleteDocument(id);
   return deleteDocument(context, id, { endsSeries });
 }
 
-export function changeSettings(world: World, changes: Partial<Settings>) {
-  world.countEvent('Settings changes');
-  world.model.updateSettings(changes);
-  return updateSettings(world.context, changes);
+export function changeSettings(simulation: Simulation, changes: Partial<Settings>) {
+  simulation.countEvent('Settings changes');
+  simulation.model.updateSettings(changes);
+  return updateSettings(simulation.context, changes);
 }
 
 const DOCUMENT_ACTIONS: [name: string, action: DocumentAction, condition?: SQL][] = [
@@ -102,36 +102,39 @@ const DOCUMENT_ACTIONS: [name: string, action: DocumentAction, condition?: SQL][
   ['Deletes', removeDocument],
 ];
 
-export async function performRandomAction(world: World) {
-  const { random, model } = world;
+export async function performRandomAction(simulation: Simulation) {
+  const { random, model } = simulation;
   if (random.getBoolean(0.25)) {
-    return changeSettings(world, generateSettingsChange(random, model.settings.defaultOffsets));
+    return changeSettings(
+      simulation,
+      generateSettingsChange(random, model.settings.defaultOffsets),
+    );
   }
   const [name, action, condition] = random.pickItem(DOCUMENT_ACTIONS);
-  const ids = await listIds(world, condition);
+  const ids = await listIds(simulation, condition);
   if (ids.length === 0) return;
-  world.countEvent(name);
-  await action(world, random.pickItem(ids));
+  simulation.countEvent(name);
+  await action(simulation, random.pickItem(ids));
 }
 
-export async function payDueBill(world: World) {
-  const { today } = world.system;
-  const dueIds = (await listIds(world, IS_OPEN)).filter((id) => {
-    const input = world.model.getInput(id);
+export async function payDueBill(simulation: Simulation) {
+  const { today } = simulation.system;
+  const dueIds = (await listIds(simulation, IS_OPEN)).filter((id) => {
+    const input = simulation.model.getInput(id);
     return input.type === 'bill' && input.dueDate <= today;
   });
   if (dueIds.length === 0) return;
-  world.countEvent('Status changes');
-  await markDone(world, world.random.pickItem(dueIds));
+  simulation.countEvent('Status changes');
+  await markDone(simulation, simulation.random.pickItem(dueIds));
 }
 
-export async function respondToNotification(world: World) {
-  const { random, system, model, context, visibleRequest } = world;
+export async function respondToNotification(simulation: Simulation) {
+  const { random, system, model, context, visibleRequest } = simulation;
   if (!visibleRequest) return;
-  world.visibleRequest = null;
+  simulation.visibleRequest = null;
   const { documentIds, category } = visibleRequest;
   const action = category === 'bill' && random.getBoolean(0.5) ? 'markPaid' : 'snooze';
-  world.countEvent(action === 'snooze' ? 'Snoozes' : 'Status changes');
+  simulation.countEvent(action === 'snooze' ? 'Snoozes' : 'Status changes');
   for (const id of documentIds) {
     if (action === 'snooze') model.snoozeDocument(id, system.today);
     else if (model.canRemind(id)) model.closeDocument(id);

@@ -2,9 +2,9 @@ import { noop } from 'es-toolkit/function/noop';
 import { range } from 'es-toolkit/math/range';
 import { delay } from 'es-toolkit/promise/delay';
 
-import { captureFiles } from '../../../test/captures';
-import { createTestContext } from '../../../test/factories';
 import { createFakeImage, createFakePdf, readFakeImage } from '../../../test/fakes/fakeFiles';
+import { captureFiles } from '../../../test/files';
+import { createTestContext } from '../../../test/testContext';
 import { createPayload } from '../../analysis/__fixtures__/payloads';
 
 const BILL_PAGE = { lines: ['Rechnung'], qrPayloads: [createPayload()] };

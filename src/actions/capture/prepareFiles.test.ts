@@ -1,13 +1,13 @@
 import { noop } from 'es-toolkit/function/noop';
 
-import { captureFiles } from '../../../test/captures';
-import { createTestContext } from '../../../test/factories';
 import {
   createDamagedFile,
   createFakeImage,
   createFakePdf,
   createTextFile,
 } from '../../../test/fakes/fakeFiles';
+import { captureFiles } from '../../../test/files';
+import { createTestContext } from '../../../test/testContext';
 import { MAX_FILE_BYTES } from '../../domain/attachments';
 import { getPageImageUri } from '../files/pageImages';
 import { discardDraftFiles } from './draftFiles';

@@ -1,12 +1,10 @@
+import { createBillInput, createContractInput, createWarrantyInput } from '../../../test/factories';
 import {
-  createBillInput,
   createContextWith,
-  createContractInput,
-  createWarrantyInput,
   editDocument,
   loadDocument,
   openAppOn,
-} from '../../../test/factories';
+} from '../../../test/testContext';
 import { listDeadlineEvents } from '../../database/deadlineEvents';
 import {
   archiveDocument,

@@ -2,15 +2,17 @@ import { omit } from 'es-toolkit/object/omit';
 
 import {
   createBillInput,
-  createContextWith,
   createContractInput,
   createOtherInput,
-  createTestContext,
   createWarrantyInput,
+} from '../../../test/factories';
+import {
+  createContextWith,
+  createTestContext,
   loadDocument,
   openAppOn,
   saveInput,
-} from '../../../test/factories';
+} from '../../../test/testContext';
 import { readAllRecords } from '../../database/archive/readAllRecords';
 import { listDeadlineEvents } from '../../database/deadlineEvents';
 import { listHistoryPage } from '../../database/lists/history';

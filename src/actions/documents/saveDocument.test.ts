@@ -1,25 +1,19 @@
-import { captureFiles } from '../../../test/captures';
+import { createBillInput, createContractInput, createWarrantyInput } from '../../../test/factories';
+import { createFakePdf } from '../../../test/fakes/fakeFiles';
+import { captureFiles, listStoredFiles } from '../../../test/files';
 import {
-  createBillInput,
   createContextWith,
-  createContractInput,
   createTestContext,
-  createWarrantyInput,
   editDocument,
   loadDocument,
   openAppOn,
   saveInput,
-} from '../../../test/factories';
-import { createFakePdf } from '../../../test/fakes/fakeFiles';
+} from '../../../test/testContext';
 import { countDocuments } from '../../database/lists/folders';
 import { HEALTH_INSURANCE_TERMS } from '../../domain/contractPeriods';
 import { decideContract } from './changeStatus';
 import { deleteDocument } from './deleteDocument';
 import { loadDocumentRecord } from './loadDocumentRecord';
-
-function listStoredFiles({ services: { fileSystem } }) {
-  return fileSystem.listAllFiles(fileSystem.documentDirectoryUri);
-}
 
 async function createBillWithPdf() {
   const context = await createTestContext();

@@ -1,5 +1,5 @@
 import { createMonthlyBill, listPeriods } from '../../../test/recurringBills';
-import { editDocument, loadDocument, openAppOn } from '../../../test/factories';
+import { editDocument, loadDocument, openAppOn } from '../../../test/testContext';
 import { markDocumentDone, restoreDocument, undoStatusChange } from './changeStatus';
 import { deleteDocument } from './deleteDocument';
 

@@ -1,5 +1,5 @@
-import { editDocument, loadDocument, openAppOn } from '../../../test/factories';
 import { createMonthlyBill, listPeriods } from '../../../test/recurringBills';
+import { editDocument, loadDocument, openAppOn } from '../../../test/testContext';
 import { markDocumentDone } from './changeStatus';
 import { deleteDocument } from './deleteDocument';
 

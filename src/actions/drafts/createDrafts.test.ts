@@ -1,12 +1,7 @@
-import { captureFiles } from '../../../test/captures';
-import {
-  createBillInput,
-  createContractInput,
-  createTestContext,
-  createWarrantyInput,
-  saveInput,
-} from '../../../test/factories';
+import { createBillInput, createContractInput, createWarrantyInput } from '../../../test/factories';
 import { createFakeImage, createFakePdf } from '../../../test/fakes/fakeFiles';
+import { captureFiles } from '../../../test/files';
+import { createTestContext, saveInput } from '../../../test/testContext';
 import { createPayload } from '../../analysis/__fixtures__/payloads';
 import { discardDraftFiles } from '../capture/draftFiles';
 import { loadDocumentRecord } from '../documents/loadDocumentRecord';

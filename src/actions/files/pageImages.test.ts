@@ -1,6 +1,6 @@
-import { captureFiles } from '../../../test/captures';
-import { createTestContext } from '../../../test/factories';
 import { createFakePdf, readFakeImage } from '../../../test/fakes/fakeFiles';
+import { captureFiles } from '../../../test/files';
+import { createTestContext } from '../../../test/testContext';
 import { getPageCacheRootUri } from './fileLocations';
 import { getPageImageUri } from './pageImages';
 

@@ -1,10 +1,6 @@
-import {
-  createBillInput,
-  createOtherInput,
-  loadDocument,
-  saveInput,
-} from '../../../test/factories';
-import { createReminderTestApp } from '../../../test/simulation/reminderTestApp';
+import { createBillInput, createOtherInput } from '../../../test/factories';
+import { createReminderTestApp } from '../../../test/reminderTestApp';
+import { loadDocument, saveInput } from '../../../test/testContext';
 import { archiveDocument, markDocumentDone, undoStatusChange } from '../documents/changeStatus';
 import { deleteDocument } from '../documents/deleteDocument';
 import { handleNotificationResponse } from './handleNotificationResponse';
@@ -12,14 +8,14 @@ import { handleNotificationResponse } from './handleNotificationResponse';
 const WITHOUT_REMINDERS = createOtherInput({ expiryDate: '2027-06-01', reminderOffsets: [] });
 
 describe('a tap', () => {
-  it('opens the one document', async () => {
+  test('opens the one document', async () => {
     const app = await createReminderTestApp();
     const id = await saveInput(app, createBillInput());
     const result = await handleNotificationResponse(app, { action: 'open', documentIds: [id] });
     expect(result).toEqual({ documentId: id, statusChange: null, isSnoozed: false });
   });
 
-  it('opens no document when there are several', async () => {
+  test('opens no document when there are several', async () => {
     const app = await createReminderTestApp();
     const documentIds = [
       await saveInput(app, createBillInput()),
@@ -29,7 +25,7 @@ describe('a tap', () => {
     expect(result.documentId).toBeNull();
   });
 
-  it('opens a period that was not stored when its notification was scheduled', async () => {
+  test('opens a period that was not stored when its notification was scheduled', async () => {
     const app = await createReminderTestApp();
     await saveInput(app, createBillInput({ intervalMonths: 1 }), { id: 'rent' });
     const { documentIds } = app.deliverUntil('2027-07-04T09:00').at(-1)!;
@@ -38,7 +34,7 @@ describe('a tap', () => {
   });
 });
 
-it.each(['open', 'markPaid', 'snooze'] as const)(
+test.each(['open', 'markPaid', 'snooze'] as const)(
   'ignores %s for a deleted document',
   async (action) => {
     const app = await createReminderTestApp();
@@ -48,14 +44,14 @@ it.each(['open', 'markPaid', 'snooze'] as const)(
 );
 
 describe('Mark paid', () => {
-  it('marks the bill as done', async () => {
+  test('marks the bill as done', async () => {
     const app = await createReminderTestApp();
     const id = await saveInput(app, createBillInput());
     await handleNotificationResponse(app, { action: 'markPaid', documentIds: [id] });
     expect((await loadDocument(app, id))?.status).toBe('done');
   });
 
-  it('can be undone', async () => {
+  test('can be undone', async () => {
     const app = await createReminderTestApp();
     const id = await saveInput(app, createBillInput());
     const result = await handleNotificationResponse(app, { action: 'markPaid', documentIds: [id] });
@@ -63,7 +59,7 @@ describe('Mark paid', () => {
     expect((await loadDocument(app, id))?.status).toBe('active');
   });
 
-  it('leaves an archived bill unchanged', async () => {
+  test('leaves an archived bill unchanged', async () => {
     const app = await createReminderTestApp();
     const id = await saveInput(app, createBillInput());
     await archiveDocument(app, id);
@@ -80,12 +76,12 @@ describe('Remind me tomorrow', () => {
     return app;
   }
 
-  it('schedules a reminder for the next day', async () => {
+  test('schedules a reminder for the next day', async () => {
     const app = await createSnoozedApp();
     expect(app.listFireTimes()).toEqual(['2027-01-10T09:00']);
   });
 
-  it('applies to every document of the notification', async () => {
+  test('applies to every document of the notification', async () => {
     const app = await createReminderTestApp();
     const documentIds = ['first', 'second'];
     for (const id of documentIds) await saveInput(app, WITHOUT_REMINDERS, { id });
@@ -93,20 +89,20 @@ describe('Remind me tomorrow', () => {
     expect(app.scheduler.pendingRequests).toMatchObject([{ documentIds }]);
   });
 
-  it('survives launches, also under a wrong clock', async () => {
+  test('survives launches, also under a wrong clock', async () => {
     const app = await createSnoozedApp();
     await app.openAt('2037-01-09T20:00');
     await app.openAt('2027-01-09T20:00');
     expect(app.listFireTimes()).toEqual(['2027-01-10T09:00']);
   });
 
-  it('arrives when the document expires overnight', async () => {
+  test('arrives when the document expires overnight', async () => {
     const app = await createSnoozedApp({ ...WITHOUT_REMINDERS, expiryDate: '2027-01-09' });
     await app.openAt('2027-01-10T08:00');
     expect(app.deliverUntil('2027-01-10T09:00')).toMatchObject([{ body: 'Expired on 9 January' }]);
   });
 
-  it.each([
+  test.each([
     ['Mark done', markDocumentDone],
     ['Delete', deleteDocument],
   ])('is cancelled by %s', async (_name, action) => {
@@ -115,7 +111,7 @@ describe('Remind me tomorrow', () => {
     expect(app.listFireTimes()).toEqual([]);
   });
 
-  it('reports that a done document was not snoozed', async () => {
+  test('reports that a done document was not snoozed', async () => {
     const app = await createReminderTestApp();
     const id = await saveInput(app, createBillInput({ isPaid: true }));
     const result = await handleNotificationResponse(app, { action: 'snooze', documentIds: [id] });

@@ -1,4 +1,4 @@
-import { createDeadline } from '../../../test/simulation/reminderFactories';
+import { createDeadline } from '../../../test/factories';
 import type { Deadline } from '../../domain/reminders/deadlines';
 import { createContent } from './notificationContent';
 
@@ -20,11 +20,11 @@ function formatBody(deadlines: Deadline[], fireDate: string, settings = {}) {
 }
 
 describe('createContent', () => {
-  it("uses a single document's title", () => {
+  test("uses a single document's title", () => {
     expect(createContent([BILL], '2027-02-04', SETTINGS).title).toBe('Electricity');
   });
 
-  it.each([
+  test.each([
     ['2026-12-31', 'CHF 120.50 · Due in 36 days, on 5 February 2027'],
     ['2027-02-04', 'CHF 120.50 · Due tomorrow, on 5 February'],
     ['2027-02-05', 'CHF 120.50 · Due today, on 5 February'],
@@ -33,7 +33,7 @@ describe('createContent', () => {
     expect(formatBody([BILL], fireDate)).toBe(expectedBody);
   });
 
-  it.each([
+  test.each([
     ['de', 'CHF 120.50 · Fällig in 7 Tagen, am 5. Februar'],
     ['fr', '120.50 CHF · À payer dans 7 jours, le 5 février'],
     ['it', 'CHF 120.50 · Scade tra 7 giorni (5 febbraio)'],
@@ -41,13 +41,13 @@ describe('createContent', () => {
     expect(formatBody([BILL], '2027-01-29', { language })).toBe(expectedBody);
   });
 
-  it('says when a bill is paid automatically', () => {
+  test('says when a bill is paid automatically', () => {
     expect(formatBody([AUTOMATIC_BILL], '2027-02-04')).toBe(
       'CHF 120.50 · Paid automatically tomorrow, on 5 February',
     );
   });
 
-  it('lists several documents, one a line', () => {
+  test('lists several documents, one a line', () => {
     const warranty = createDeadline({
       title: 'Laptop',
       kind: 'warrantyEnd',
@@ -59,17 +59,17 @@ describe('createContent', () => {
     ]);
   });
 
-  it('counts the documents that do not fit in four lines', () => {
+  test('counts the documents that do not fit in four lines', () => {
     expect(formatBody(Array(6).fill(BILL), '2027-02-04').split('\n').slice(3)).toEqual([
       'and 3 more',
     ]);
   });
 
-  it('offers Mark paid for a single bill', () => {
+  test('offers Mark paid for a single bill', () => {
     expect(createContent([BILL], '2027-02-04', SETTINGS).category).toBe('bill');
   });
 
-  it.each([
+  test.each([
     ['several bills', [BILL, BILL], SETTINGS],
     ['an automatic payment', [AUTOMATIC_BILL], SETTINGS],
     ['another type', [createDeadline()], SETTINGS],

@@ -1,10 +1,6 @@
-import {
-  createBillInput,
-  createContractInput,
-  createOtherInput,
-  saveInput,
-} from '../../../test/factories';
-import { createReminderTestApp } from '../../../test/simulation/reminderTestApp';
+import { createBillInput, createContractInput, createOtherInput } from '../../../test/factories';
+import { createReminderTestApp } from '../../../test/reminderTestApp';
+import { saveInput } from '../../../test/testContext';
 import { markDocumentDone } from '../documents/changeStatus';
 import { updateSettings } from '../updateSettings';
 import { markRemindersSeen } from './markRemindersSeen';
@@ -16,7 +12,7 @@ function createInputDueOn(expiryDate: string) {
 const DUE_TODAY = createInputDueOn('2027-01-09');
 
 describe("today's notification", () => {
-  it('is left alone at 09:05 while its 09:00 request is pending', async () => {
+  test('is left alone at 09:05 while its 09:00 request is pending', async () => {
     const app = await createReminderTestApp();
     await saveInput(app, DUE_TODAY);
     const [request] = app.scheduler.pendingRequests;
@@ -24,7 +20,7 @@ describe("today's notification", () => {
     expect(app.scheduler.pendingRequests[0]).toBe(request);
   });
 
-  it('is cancelled while it is late when its document is done', async () => {
+  test('is cancelled while it is late when its document is done', async () => {
     const app = await createReminderTestApp();
     const id = await saveInput(app, DUE_TODAY);
     await app.openAt('2027-01-09T09:05');
@@ -32,7 +28,7 @@ describe("today's notification", () => {
     expect(app.listFireTimes()).toEqual([]);
   });
 
-  it('arrives for the remaining document when another is done while it is late', async () => {
+  test('arrives for the remaining document when another is done while it is late', async () => {
     const app = await createReminderTestApp();
     const doneId = await saveInput(app, DUE_TODAY);
     const remainingId = await saveInput(app, DUE_TODAY);
@@ -41,7 +37,7 @@ describe("today's notification", () => {
     expect(app.deliverUntil('2027-01-09T09:06')).toMatchObject([{ documentIds: [remainingId] }]);
   });
 
-  it('is not repeated when the time of day moves to 18:00 at noon', async () => {
+  test('is not repeated when the time of day moves to 18:00 at noon', async () => {
     const app = await createReminderTestApp();
     await saveInput(app, DUE_TODAY);
     app.deliverUntil('2027-01-09T12:00');
@@ -50,7 +46,7 @@ describe("today's notification", () => {
     expect(app.listFireTimes()).toEqual([]);
   });
 
-  it('is followed by one for a document that was saved after it', async () => {
+  test('is followed by one for a document that was saved after it', async () => {
     const app = await createReminderTestApp();
     await saveInput(app, DUE_TODAY);
     app.deliverUntil('2027-01-09T12:00');
@@ -59,14 +55,14 @@ describe("today's notification", () => {
     expect(app.deliverUntil('2027-01-09T18:00')).toMatchObject([{ documentIds: [id] }]);
   });
 
-  it('keeps its time when the time of day moves into the past', async () => {
+  test('keeps its time when the time of day moves into the past', async () => {
     const app = await createReminderTestApp();
     await saveInput(app, DUE_TODAY);
     await updateSettings(app, { notifyTime: '07:00' });
     expect(app.listFireTimes()).toEqual(['2027-01-09T09:00']);
   });
 
-  it('survives midnight while it is less than an hour late', async () => {
+  test('survives midnight while it is less than an hour late', async () => {
     const app = await createReminderTestApp();
     await updateSettings(app, { notifyTime: '23:45' });
     await saveInput(app, createBillInput());
@@ -74,7 +70,7 @@ describe("today's notification", () => {
     expect(app.listFireTimes()[0]).toBe('2027-01-29T23:45');
   });
 
-  it('is cancelled on the next day when its alarm never fired', async () => {
+  test('is cancelled on the next day when its alarm never fired', async () => {
     const app = await createReminderTestApp();
     await saveInput(app, createBillInput());
     await app.openAt('2027-01-30T08:00');
@@ -83,7 +79,7 @@ describe("today's notification", () => {
 });
 
 describe('time zones', () => {
-  it('moves 09:00 in Zurich to 09:00 in New York when the app is opened there', async () => {
+  test('moves 09:00 in Zurich to 09:00 in New York when the app is opened there', async () => {
     const app = await createReminderTestApp();
     await saveInput(app, createBillInput());
     app.clock.setZone('America/New_York');
@@ -91,7 +87,7 @@ describe('time zones', () => {
     expect(app.scheduler.pendingRequests[0]?.fireAt.toISO()).toBe('2027-01-29T09:00:00.000-05:00');
   });
 
-  it('does not repeat a notification after travel to the west', async () => {
+  test('does not repeat a notification after travel to the west', async () => {
     const app = await createReminderTestApp();
     await saveInput(app, DUE_TODAY);
     app.deliverUntil('2027-01-09T09:00');
@@ -100,7 +96,7 @@ describe('time zones', () => {
     expect(app.listFireTimes()).toEqual([]);
   });
 
-  it('keeps a pending notification whose time travel to the east has skipped', async () => {
+  test('keeps a pending notification whose time travel to the east has skipped', async () => {
     const app = await createReminderTestApp();
     await saveInput(app, createInputDueOn('2027-01-11'));
     app.clock.setZone('Asia/Tokyo');
@@ -108,7 +104,7 @@ describe('time zones', () => {
     expect(app.listFireTimes()).toEqual(['2027-01-11T17:00']);
   });
 
-  it('sends one reminder at 03:30 for 02:30 in the DST gap', async () => {
+  test('sends one reminder at 03:30 for 02:30 in the DST gap', async () => {
     const app = await createReminderTestApp();
     await updateSettings(app, { notifyTime: '02:30' });
     await saveInput(app, createInputDueOn('2027-03-28'));
@@ -122,7 +118,7 @@ describe('time zones', () => {
 });
 
 describe('a wrong clock', () => {
-  it.each(['2037-01-09T10:00', '2027-02-10T10:00', '2026-12-01T10:00', '2017-01-09T10:00'])(
+  test.each(['2037-01-09T10:00', '2027-02-10T10:00', '2026-12-01T10:00', '2017-01-09T10:00'])(
     'leaves no trace of a launch at %s',
     async (wrongTime) => {
       const app = await createReminderTestApp();
@@ -148,7 +144,7 @@ describe('a wrong clock', () => {
     },
   );
 
-  it('does not count a reminder as seen because it was seen in the future', async () => {
+  test('does not count a reminder as seen because it was seen in the future', async () => {
     const app = await createReminderTestApp();
     const id = await saveInput(app, createBillInput());
     await app.openAt('2037-01-09T10:00');
@@ -157,7 +153,7 @@ describe('a wrong clock', () => {
     expect(await app.listUnseenIds()).toEqual([id]);
   });
 
-  it('does not make a seen reminder unseen', async () => {
+  test('does not make a seen reminder unseen', async () => {
     const app = await createReminderTestApp();
     await saveInput(app, createBillInput());
     await app.openAt('2027-01-29T10:00');
@@ -167,7 +163,7 @@ describe('a wrong clock', () => {
     expect(await app.listUnseenIds()).toEqual([]);
   });
 
-  it('does not mark the periods that it removed as unseen when they return', async () => {
+  test('does not mark the periods that it removed as unseen when they return', async () => {
     const app = await createReminderTestApp();
     await saveInput(app, createBillInput({ intervalMonths: 1 }));
     await app.openAt('2027-06-01T10:00');
@@ -177,7 +173,7 @@ describe('a wrong clock', () => {
     expect(await app.listUnseenIds()).toEqual([]);
   });
 
-  it('reminds of a document that was saved under it', async () => {
+  test('reminds of a document that was saved under it', async () => {
     const app = await createReminderTestApp();
     await app.openAt('2037-01-09T10:00');
     await saveInput(app, createInputDueOn('2027-03-01'));

@@ -1,5 +1,6 @@
-import { createBillInput, createContractInput, saveInput } from '../../../test/factories';
-import { createReminderTestApp } from '../../../test/simulation/reminderTestApp';
+import { createBillInput, createContractInput } from '../../../test/factories';
+import { createReminderTestApp } from '../../../test/reminderTestApp';
+import { saveInput } from '../../../test/testContext';
 import type { DocumentInput } from '../../domain/documentInput';
 import { decideContract, markDocumentDone } from '../documents/changeStatus';
 import { deleteDocument } from '../documents/deleteDocument';
@@ -13,18 +14,18 @@ async function createAppWith(input: DocumentInput) {
 }
 
 describe('contracts', () => {
-  it('plans the following years of a renewing contract', async () => {
+  test('plans the following years of a renewing contract', async () => {
     const app = await createAppWith(createContractInput({ reminderOffsets: [0] }));
     expect(app.listFireDates().slice(0, 3)).toEqual(['2027-01-29', '2028-01-31', '2029-01-31']);
   });
 
-  it('moves to the next deadline after Kept', async () => {
+  test('moves to the next deadline after Kept', async () => {
     const app = await createAppWith(createContractInput({ reminderOffsets: [0] }));
     await decideContract(app, 'contract', 'kept');
     expect(app.listFireDates()[0]).toBe('2028-01-31');
   });
 
-  it('reminds of the notice deadline and then of the end without renewal', async () => {
+  test('reminds of the notice deadline and then of the end without renewal', async () => {
     const app = await createAppWith(
       createContractInput({ minTermMonths: 36, renewalMonths: 0, reminderOffsets: [14] }),
     );
@@ -34,14 +35,14 @@ describe('contracts', () => {
     ]);
   });
 
-  it('applies an offset longer than the period to the first deadline only', async () => {
+  test('applies an offset longer than the period to the first deadline only', async () => {
     const app = await createAppWith(
       createContractInput({ minTermMonths: 40, renewalMonths: 1, reminderOffsets: [60] }),
     );
     expect(app.listFireDates()).toEqual(['2027-04-01']);
   });
 
-  it('does not apply that offset to the deadline that follows Kept', async () => {
+  test('does not apply that offset to the deadline that follows Kept', async () => {
     const app = await createAppWith(
       createContractInput({ minTermMonths: 40, renewalMonths: 1, reminderOffsets: [60] }),
     );
@@ -49,7 +50,7 @@ describe('contracts', () => {
     expect(app.listFireDates()).toEqual([]);
   });
 
-  it('takes the period of a lease from the distance between its end months', async () => {
+  test('takes the period of a lease from the distance between its end months', async () => {
     const app = await createAppWith(
       createContractInput({ renewalMonths: 1, endMonths: [3, 6, 9], reminderOffsets: [60] }),
     );
@@ -65,17 +66,17 @@ describe('recurring bills', () => {
     reminderOffsets: [0],
   });
 
-  it('plans every period up to the end of the series', async () => {
+  test('plans every period up to the end of the series', async () => {
     const app = await createAppWith(monthlyBill);
     expect(app.listFireDates()).toEqual(['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']);
   });
 
-  it('names a period that is not stored yet by its derived id', async () => {
+  test('names a period that is not stored yet by its derived id', async () => {
     const app = await createAppWith(monthlyBill);
     expect(app.scheduler.pendingRequests.at(-1)?.documentIds).toEqual(['bill_3']);
   });
 
-  it('reminds of February after January is paid', async () => {
+  test('reminds of February after January is paid', async () => {
     const app = await createAppWith(monthlyBill);
     await markDocumentDone(app, 'bill');
     expect(await app.listReminders('bill_1')).toMatchObject([
@@ -83,7 +84,7 @@ describe('recurring bills', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['paid in advance', markDocumentDone],
     ['deleted', deleteDocument],
   ])('skips a period that was %s', async (_name, action) => {
@@ -93,7 +94,7 @@ describe('recurring bills', () => {
     expect(app.listFireDates()).toEqual(['2027-03-31', '2027-04-30']);
   });
 
-  it('applies an offset longer than the interval to the first bill only', async () => {
+  test('applies an offset longer than the interval to the first bill only', async () => {
     const app = await createAppWith(
       createBillInput({ dueDate: '2027-04-01', intervalMonths: 1, reminderOffsets: [60] }),
     );

@@ -1,20 +1,11 @@
-import ICAL from 'ical.js';
-
-import {
-  createBillInput,
-  createContextWith,
-  createContractInput,
-  createOtherInput,
-  editDocument,
-  saveInput,
-} from '../../../test/factories';
+import { listAlarmHours, parseSharedEvents } from '../../../test/calendarEvents';
+import { createBillInput, createContractInput, createOtherInput } from '../../../test/factories';
+import { createContextWith, editDocument, saveInput } from '../../../test/testContext';
 import { shareAllDeadlines } from './calendar';
 
 async function shareEvents(context) {
   await shareAllDeadlines(context, 'Deadlines');
-  const text = Buffer.from(context.services.sharing.sharedFiles.at(-1).bytes).toString();
-  const calendar = new ICAL.Component(ICAL.parse(text));
-  return calendar.getAllSubcomponents('vevent').map((component) => new ICAL.Event(component));
+  return parseSharedEvents(context.services);
 }
 
 async function shareEvent(input) {
@@ -22,9 +13,9 @@ async function shareEvent(input) {
   return event;
 }
 
-function listAlarmValues(event, propertyName) {
+function listAlarmDescriptions(event) {
   const alarms = event.component.getAllSubcomponents('valarm');
-  return alarms.map((alarm) => alarm.getFirstPropertyValue(propertyName));
+  return alarms.map((alarm) => alarm.getFirstPropertyValue('description'));
 }
 
 test('a bill is an all-day event on its due date', async () => {
@@ -38,15 +29,14 @@ test('a contract is an event on the last weekday for notice', async () => {
 
 test('each offset is an alarm at the notification time', async () => {
   const event = await shareEvent(createBillInput({ reminderOffsets: [7, 1, 0] }));
-  const hours = listAlarmValues(event, 'trigger').map((duration) => duration.toSeconds() / 3600);
-  expect(hours).toEqual([-7 * 24 + 9, -24 + 9, 9]);
+  expect(listAlarmHours(event)).toEqual([-7 * 24 + 9, -24 + 9, 9]);
 });
 
 test.each(['Gas, water; C:\\new', '🏠'.repeat(80), `a${'🏠'.repeat(79)}`, 'ü'.repeat(80)])(
   'the title %j survives in the event and its alarm',
   async (title) => {
     const event = await shareEvent(createBillInput({ title, reminderOffsets: [1] }));
-    const texts = [event.summary, ...listAlarmValues(event, 'description')];
+    const texts = [event.summary, ...listAlarmDescriptions(event)];
     expect(texts).toEqual([`Due: ${title}`, `Due: ${title}`]);
   },
 );

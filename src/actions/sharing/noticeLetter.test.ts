@@ -1,10 +1,10 @@
+import { createContractInput } from '../../../test/factories';
 import {
   createContextWith,
-  createContractInput,
   createTestContext,
   editDocument,
   loadDocument,
-} from '../../../test/factories';
+} from '../../../test/testContext';
 import { HEALTH_INSURANCE_TERMS } from '../../domain/contractPeriods';
 import { getLocale } from '../../i18n/locale';
 import { loadSettings } from '../loadSettings';

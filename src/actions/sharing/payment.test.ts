@@ -1,6 +1,7 @@
-import { captureFiles } from '../../../test/captures';
-import { createBillInput, createTestContext, saveInput } from '../../../test/factories';
+import { createBillInput } from '../../../test/factories';
 import { createFakeImage, createFakePdf } from '../../../test/fakes/fakeFiles';
+import { captureFiles } from '../../../test/files';
+import { createTestContext, saveInput } from '../../../test/testContext';
 import { createPayload } from '../../analysis/__fixtures__/payloads';
 import { getLocale } from '../../i18n/locale';
 import { loadDocumentRecord } from '../documents/loadDocumentRecord';

@@ -1,27 +1,9 @@
-import { readFileSync } from 'node:fs';
-
-import { Resvg } from '@resvg/resvg-js';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-
+import { decodeQrCode } from '../../../test/decodeQrCode';
 import { createPayload } from '../../analysis/__fixtures__/payloads';
 import { renderSwissQrCode } from './swissQrCode';
 
 /** From the SIX Implementation Guidelines for the QR-bill. */
 const MAX_PAYLOAD_LENGTH = 997;
-
-// Without `wasmBinary`, the library downloads its module.
-prepareZXingModule({
-  overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) },
-});
-
-function decodeSvg(svg) {
-  const page = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="800">
-    <svg x="80" y="80" width="640" height="640">${svg}</svg></svg>`;
-  const options = { background: '#fff', font: { loadSystemFonts: false } };
-  const { pixels, width, height } = new Resvg(page, options).render();
-  const image = { data: new Uint8ClampedArray(pixels), width, height };
-  return readBarcodes(image, { formats: ['QRCode'], textMode: 'Plain' });
-}
 
 test.each([
   ['a short payload', createPayload()],
@@ -31,7 +13,7 @@ test.each([
   ],
   ['the longest payload', `${createPayload()}\n`.padEnd(MAX_PAYLOAD_LENGTH, 'Text 123/')],
 ])('the rendered code decodes at level M with %s', async (_, payload) => {
-  const [result] = await decodeSvg(renderSwissQrCode(payload));
+  const result = await decodeQrCode(renderSwissQrCode(payload));
   expect(result).toMatchObject({ text: payload, ecLevel: 'M' });
 });
 

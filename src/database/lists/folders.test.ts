@@ -1,12 +1,7 @@
 import { range } from 'es-toolkit/math/range';
 
-import {
-  createBillInput,
-  createOtherInput,
-  createTestContext,
-  openAppOn,
-  saveInput,
-} from '../../../test/factories';
+import { createBillInput, createOtherInput } from '../../../test/factories';
+import { createTestContext, openAppOn, saveInput } from '../../../test/testContext';
 import { addDays } from '../../domain/dates';
 import { getFolderStatistics, listFolderPage, listRecentDocuments } from './folders';
 import { PAGE_SIZE } from './summaries';

@@ -4,11 +4,9 @@ import {
   createBillInput,
   createContractInput,
   createOtherInput,
-  createTestContext,
   createWarrantyInput,
-  openAppOn,
-  saveInput,
 } from '../../../test/factories';
+import { createTestContext, openAppOn, saveInput } from '../../../test/testContext';
 import { archiveDocument, decideContract } from '../../actions/documents/changeStatus';
 import { addDays } from '../../domain/dates';
 import { listHistoryPage, listPaidTotals } from './history';

@@ -1,11 +1,7 @@
 import { range } from 'es-toolkit/math/range';
 
-import {
-  createBillInput,
-  createOtherInput,
-  createTestContext,
-  saveInput,
-} from '../../../test/factories';
+import { createBillInput, createOtherInput } from '../../../test/factories';
+import { createTestContext, saveInput } from '../../../test/testContext';
 import { parseSearchTerms } from '../../domain/search';
 import { listSearchPage } from './search';
 import { PAGE_SIZE } from './summaries';

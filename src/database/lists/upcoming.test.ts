@@ -1,12 +1,10 @@
 import {
   createBillInput,
-  createContextWith,
   createContractInput,
   createOtherInput,
   createWarrantyInput,
-  openAppOn,
-  saveInput,
 } from '../../../test/factories';
+import { createContextWith, openAppOn, saveInput } from '../../../test/testContext';
 import { listOpenBillTotals, listUpcomingPage } from './upcoming';
 
 function listRows(context) {

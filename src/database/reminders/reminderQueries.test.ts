@@ -1,5 +1,6 @@
-import { createBillInput, createContractInput, saveInput } from '../../../test/factories';
-import { createReminderTestApp } from '../../../test/simulation/reminderTestApp';
+import { createBillInput, createContractInput } from '../../../test/factories';
+import { createReminderTestApp } from '../../../test/reminderTestApp';
+import { saveInput } from '../../../test/testContext';
 import { markDocumentDone } from '../../actions/documents/changeStatus';
 import { deleteDocument } from '../../actions/documents/deleteDocument';
 import { markRemindersSeen } from '../../actions/notifications/markRemindersSeen';
@@ -16,7 +17,7 @@ async function createApp(input: DocumentInput = createBillInput()) {
 }
 
 describe('listDocumentReminders', () => {
-  it('lists the offsets by fire time, without follow-ups', async () => {
+  test('lists the offsets by fire time, without follow-ups', async () => {
     const app = await createApp();
     expect(await app.listReminders(ID)).toMatchObject([
       { kind: 'due', offsetDays: 7, fireAt: '2027-01-29T08:00:00.000Z', state: 'scheduled' },
@@ -24,18 +25,18 @@ describe('listDocumentReminders', () => {
     ]);
   });
 
-  it('omits an offset that was past when the document was saved', async () => {
+  test('omits an offset that was past when the document was saved', async () => {
     const app = await createApp(createBillInput({ dueDate: '2027-01-12' }));
     expect(await app.listReminders(ID)).toMatchObject([{ offsetDays: 1 }]);
   });
 
-  it('shows a reminder as fired once its time has passed', async () => {
+  test('shows a reminder as fired once its time has passed', async () => {
     const app = await createApp();
     await app.openAt('2027-01-30T08:00');
     expect(await app.listReminders(ID)).toMatchObject([{ state: 'fired' }, { state: 'scheduled' }]);
   });
 
-  it('keeps the time of a fired reminder when the time of day changes', async () => {
+  test('keeps the time of a fired reminder when the time of day changes', async () => {
     const app = await createApp();
     app.deliverUntil('2027-01-29T12:00');
     await updateSettings(app, { notifyTime: '18:00' });
@@ -45,20 +46,20 @@ describe('listDocumentReminders', () => {
     ]);
   });
 
-  it('omits a fired reminder whose offset was removed', async () => {
+  test('omits a fired reminder whose offset was removed', async () => {
     const app = await createApp();
     await app.openAt('2027-01-30T08:00');
     await saveInput(app, createBillInput({ reminderOffsets: [1] }), { id: ID });
     expect(await app.listReminders(ID)).toMatchObject([{ offsetDays: 1 }]);
   });
 
-  it("omits a contract's earlier periods", async () => {
+  test("omits a contract's earlier periods", async () => {
     const app = await createApp(createContractInput({ reminderOffsets: [14] }));
     await app.openAt('2027-03-01T08:00');
     expect(await app.listReminders(ID)).toMatchObject([{ targetDate: '2028-01-31' }]);
   });
 
-  it('lists reminders without a notification while the master switch is off', async () => {
+  test('lists reminders without a notification while the master switch is off', async () => {
     const app = await createApp(createBillInput({ reminderOffsets: [1] }));
     await updateSettings(app, { notificationsOn: false });
     expect(await app.listReminders(ID)).toMatchObject([
@@ -68,7 +69,7 @@ describe('listDocumentReminders', () => {
 });
 
 describe('the stored rows', () => {
-  it('become cancelled on Mark done', async () => {
+  test('become cancelled on Mark done', async () => {
     const app = await createApp();
     await markDocumentDone(app, ID);
     expect(app.services.database.runSql('select distinct state from reminders')).toEqual([
@@ -76,7 +77,7 @@ describe('the stored rows', () => {
     ]);
   });
 
-  it('keep no title of a deleted document', async () => {
+  test('keep no title of a deleted document', async () => {
     const app = await createApp();
     app.deliverUntil('2027-01-29T10:00');
     await deleteDocument(app, ID);
@@ -88,7 +89,7 @@ describe('the stored rows', () => {
 });
 
 describe('findNextReminder', () => {
-  it('gives the time and title of the soonest reminder', async () => {
+  test('gives the time and title of the soonest reminder', async () => {
     const app = await createApp();
     expect(await app.database.runQuery(findNextReminder)).toEqual({
       fireAt: '2027-01-29T08:00:00.000Z',
@@ -96,7 +97,7 @@ describe('findNextReminder', () => {
     });
   });
 
-  it("gives next year's when this period's reminders have fired", async () => {
+  test("gives next year's when this period's reminders have fired", async () => {
     const app = await createApp(createContractInput());
     await app.openAt('2027-01-20T08:00');
     expect((await app.database.runQuery(findNextReminder))?.fireAt).toBe(
@@ -104,7 +105,7 @@ describe('findNextReminder', () => {
     );
   });
 
-  it('is null while the master switch is off', async () => {
+  test('is null while the master switch is off', async () => {
     const app = await createApp();
     await updateSettings(app, { notificationsOn: false });
     expect(await app.database.runQuery(findNextReminder)).toBeNull();
@@ -112,21 +113,21 @@ describe('findNextReminder', () => {
 });
 
 describe('listUnseenReminderDocumentIds', () => {
-  it('lists a document whose reminder came due while the app was closed', async () => {
+  test('lists a document whose reminder came due while the app was closed', async () => {
     const app = await createApp();
     await markRemindersSeen(app);
     await app.openAt('2027-01-29T10:00');
     expect(await app.listUnseenIds()).toEqual([ID]);
   });
 
-  it('is empty after the app has gone to the background', async () => {
+  test('is empty after the app has gone to the background', async () => {
     const app = await createApp();
     await app.openAt('2027-01-29T10:00');
     await markRemindersSeen(app);
     expect(await app.listUnseenIds()).toEqual([]);
   });
 
-  it('omits a reminder that came due while the app was open', async () => {
+  test('omits a reminder that came due while the app was open', async () => {
     const app = await createApp();
     await app.openAt('2027-01-29T08:55');
     app.deliverUntil('2027-01-29T09:05');
@@ -135,13 +136,13 @@ describe('listUnseenReminderDocumentIds', () => {
     expect(await app.listUnseenIds()).toEqual([]);
   });
 
-  it('lists a period that began and reminded while the app was closed', async () => {
+  test('lists a period that began and reminded while the app was closed', async () => {
     const app = await createApp(createBillInput({ intervalMonths: 1 }));
     await app.openAt('2027-07-01T10:00');
     expect(await app.listUnseenIds()).toContain(`${ID}_5`);
   });
 
-  it('omits a document that is done', async () => {
+  test('omits a document that is done', async () => {
     const app = await createApp();
     await app.openAt('2027-01-29T10:00');
     await markDocumentDone(app, ID);

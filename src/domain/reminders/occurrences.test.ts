@@ -1,4 +1,4 @@
-import { createDeadline } from '../../../test/simulation/reminderFactories';
+import { createDeadline } from '../../../test/factories';
 import { listDeadlineOccurrences } from './occurrences';
 
 function listBillFireDates(offsets: number[], paymentOverrides = {}) {
@@ -13,26 +13,26 @@ function listBillFireDates(offsets: number[], paymentOverrides = {}) {
 }
 
 describe('listDeadlineOccurrences', () => {
-  it('follows up on the day after the due date and then weekly, three times', () => {
+  test('follows up on the day after the due date and then weekly, three times', () => {
     expect(listBillFireDates([])).toEqual(['2027-02-06', '2027-02-13', '2027-02-20']);
   });
 
-  it('follows up on a bill without an amount', () => {
+  test('follows up on a bill without an amount', () => {
     expect(listBillFireDates([], { amount: null })).toHaveLength(3);
   });
 
-  it.each([{ amount: 0 }, { isPaidAutomatically: true }])(
+  test.each([{ amount: 0 }, { isPaidAutomatically: true }])(
     'does not follow up with %j',
     (payment) => {
       expect(listBillFireDates([1], payment)).toEqual(['2027-02-04']);
     },
   );
 
-  it('does not follow up on other types', () => {
+  test('does not follow up on other types', () => {
     expect(listDeadlineOccurrences(createDeadline({ offsets: [] }), true)).toEqual([]);
   });
 
-  it('skips the due date of an automatic payment, on which the bill is done', () => {
+  test('skips the due date of an automatic payment, on which the bill is done', () => {
     expect(listBillFireDates([0], { isPaidAutomatically: true })).toEqual([]);
   });
 });

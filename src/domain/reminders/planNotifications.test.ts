@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit/math/range';
 
-import { createDeadline, createTimingAt } from '../../../test/simulation/reminderFactories';
+import { createDeadline, createTimingAt } from '../../../test/factories';
 import { addDays } from '../dates';
 import type { Deadline } from './deadlines';
 import { listCurrentOccurrences, type Snooze } from './occurrences';
@@ -25,12 +25,12 @@ function createWeeklyDeadlines(count: number) {
 }
 
 describe('planNotifications', () => {
-  it('skips offsets whose time has passed', () => {
+  test('skips offsets whose time has passed', () => {
     const plan = planDeadlines([createDeadline({ targetDate: '2027-01-10', offsets: [7, 1, 0] })]);
     expect(plan).toMatchObject([{ fireAt: '2027-01-10T08:00:00.000Z' }]);
   });
 
-  it("merges a day's reminders, earliest deadline first", () => {
+  test("merges a day's reminders, earliest deadline first", () => {
     const later = createDeadline({ documentId: 'later', targetDate: '2027-02-08', offsets: [7] });
     const earlier = createDeadline({
       documentId: 'earlier',
@@ -40,24 +40,24 @@ describe('planNotifications', () => {
     expect(planDeadlines([later, earlier])).toMatchObject([{ deadlines: [earlier, later] }]);
   });
 
-  it('names a document once when a snooze falls on the day of an offset', () => {
+  test('names a document once when a snooze falls on the day of an offset', () => {
     const deadline = createDeadline({ targetDate: '2027-01-10' });
     const snooze = { documentId: deadline.documentId, fireDate: '2027-01-10' };
     expect(planDeadlines([deadline], [snooze])).toMatchObject([{ deadlines: [deadline] }]);
   });
 
-  it('adds no notice when all 62 days fit', () => {
+  test('adds no notice when all 62 days fit', () => {
     expect(planDeadlines(createWeeklyDeadlines(62))).toHaveLength(62);
   });
 
-  it('adds the notice on the day after the 62nd when more are waiting', () => {
+  test('adds the notice on the day after the 62nd when more are waiting', () => {
     expect(planDeadlines(createWeeklyDeadlines(63)).slice(61)).toMatchObject([
       { fireDate: '2028-04-03' },
       { fireDate: '2028-04-04', deadlines: [] },
     ]);
   });
 
-  it('does not depend on the order of the documents', () => {
+  test('does not depend on the order of the documents', () => {
     const deadlines = createWeeklyDeadlines(100);
     expect(planDeadlines([...deadlines].reverse())).toEqual(planDeadlines(deadlines));
   });

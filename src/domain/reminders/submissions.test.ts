@@ -1,4 +1,4 @@
-import { createTimingAt } from '../../../test/simulation/reminderFactories';
+import { createTimingAt } from '../../../test/factories';
 import { classifySubmissions } from './submissions';
 
 const SUBMISSION = {
@@ -15,32 +15,32 @@ function classifyAt(localTime: string, scheduledIds: string[], zone?: string) {
 }
 
 describe('classifySubmissions', () => {
-  it('counts a listed request as pending after its time', () => {
+  test('counts a listed request as pending after its time', () => {
     expect(classifyAt('2027-01-09T09:05', ['request'])).toEqual({
       pending: [SUBMISSION],
       delivered: [],
     });
   });
 
-  it('counts an unlisted request as delivered from its time on', () => {
+  test('counts an unlisted request as delivered from its time on', () => {
     expect(classifyAt('2027-01-09T09:00', []).delivered).toMatchObject([{ id: 'request' }]);
   });
 
-  it('counts a request that iOS fired at its wall-clock time in another zone as delivered', () => {
+  test('counts a request that iOS fired at its wall-clock time in another zone as delivered', () => {
     expect(classifyAt('2027-01-09T09:00', [], 'Asia/Tokyo').delivered).toMatchObject([
       { id: 'request' },
     ]);
   });
 
-  it('discards the content of a delivered request', () => {
+  test('discards the content of a delivered request', () => {
     expect(classifyAt('2027-01-09T09:00', []).delivered).toMatchObject([{ contentKey: null }]);
   });
 
-  it('discards a request that is unlisted before its time', () => {
+  test('discards a request that is unlisted before its time', () => {
     expect(classifyAt('2027-01-09T08:59', [])).toEqual({ pending: [], delivered: [] });
   });
 
-  it('discards a delivered request after two days', () => {
+  test('discards a delivered request after two days', () => {
     expect(classifyAt('2027-01-12T00:00', []).delivered).toEqual([]);
   });
 });

@@ -1,17 +1,13 @@
-import { noop } from 'es-toolkit/function/noop';
 import { nanoid } from 'nanoid';
 
-import { analyzePages } from '../../../src/actions/capture/analyzePages';
 import { discardDraftFiles } from '../../../src/actions/capture/draftFiles';
 import { joinFileTexts } from '../../../src/actions/drafts/recognizedText';
 import { updateSettings } from '../../../src/actions/updateSettings';
-import { MAX_PAGE_COUNT } from '../../../src/domain/attachments';
 import type { DocumentInput } from '../../../src/domain/documentInput';
 import type { Settings } from '../../../src/domain/settings';
-import { createTestContext, saveInput } from '../../factories';
-import { copyIntoSandbox, type FakeFile } from '../../fakes/fakeFiles';
-
-type TestContext = Awaited<ReturnType<typeof createTestContext>>;
+import type { FakeFile } from '../../fakes/fakeFiles';
+import { captureFiles } from '../../files';
+import { createTestContext, saveInput, type TestContext } from '../../testContext';
 type SavedDocument = DocumentInput & { id?: string; files?: FakeFile[] };
 
 export interface Installation {
@@ -21,19 +17,8 @@ export interface Installation {
   documents?: SavedDocument[];
 }
 
-async function captureFiles(context: TestContext, files: FakeFile[]) {
-  const pickedFiles = files.map((file) => copyIntoSandbox(context.services.fileSystem, file));
-  const capture = await analyzePages(context, pickedFiles, {
-    maxPageCount: MAX_PAGE_COUNT,
-    livePayload: null,
-    skipSignal: new AbortController().signal,
-    onProgress: noop,
-  });
-  return capture.files;
-}
-
 async function saveWithFiles(context: TestContext, document: SavedDocument) {
-  const files = document.files ? await captureFiles(context, document.files) : [];
+  const files = document.files ? (await captureFiles(context, document.files)).files : [];
   const text = joinFileTexts(files);
   await saveInput(context, document, {
     id: document.id ?? nanoid(),

@@ -1,6 +1,7 @@
 import { createPayload } from '../../../src/analysis/__fixtures__/payloads';
 import type { BillInput } from '../../../src/domain/documentInput';
-import { createBillInput } from '../../factories';
+import { createBillInput, createContractInput } from '../../factories';
+import { createFakePdf } from '../../fakes/fakeFiles';
 
 export const IBAN = 'CH1230999000004827165';
 export const REFERENCE = '700000000482716002027030115';
@@ -41,3 +42,8 @@ export const INVOICE_PAGE = {
     'Zahlbar bis 25.01.2027',
   ],
 };
+
+/** Renews on 1 May with three months' notice. 31 January 2027 is a Sunday. */
+export const GYM_CONTRACT = createContractInput({ issuer: 'Kraftraum AG' });
+
+export const BILL_PDF = createFakePdf([createQrBillPage()]);

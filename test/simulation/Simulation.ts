@@ -10,7 +10,7 @@ import { OperatingSystem, type Platform } from './OperatingSystem';
 const START_INSTANT = Date.parse('2027-01-09T07:00Z');
 
 /** The state of one run: the real app on a fake operating system, and the model beside it. */
-export interface World {
+export interface Simulation {
   random: Random;
   system: OperatingSystem;
   model: HouseholdModel;
@@ -22,7 +22,7 @@ export interface World {
   countEvent(name: string): number;
 }
 
-export async function createWorld(platform: Platform, seed: number): Promise<World> {
+export async function createSimulation(platform: Platform, seed: number): Promise<Simulation> {
   const system = new OperatingSystem(platform, START_INSTANT, new Random(-seed));
   const { clock, notificationScheduler } = system;
   const model = new HouseholdModel();

@@ -21,5 +21,5 @@ export async function decodeQrCode(markup: string) {
     formats: ['QRCode'],
     textMode: 'Plain',
   });
-  return code?.text;
+  return code;
 }
