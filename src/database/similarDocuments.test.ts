@@ -4,7 +4,7 @@ import { createContextWith, editDocument, openAppOn, saveInput } from '../../tes
 import { selectBillMatch } from '../domain/billMatch';
 import { findLatestFromSender, listRelatedBills } from './similarDocuments';
 
-const SLIP = { iban: 'CH9300762011623852957', reference: 'RF18539007547034' };
+const SLIP = { iban: 'CH0808999000007153026', reference: 'RF85482716202703' };
 const SERIES = { ...SLIP, reusesPaymentSlip: false, isPaid: true };
 
 async function findMatch(context, changes = {}) {

@@ -10,16 +10,16 @@ import {
   normalizeReference,
 } from './paymentCodes';
 
-const IBAN = 'CH9300762011623852957';
+const IBAN = 'CH0808999000007153026';
 const QR_IBAN = 'CH1230999000004827165';
-const GERMAN_IBAN = 'DE89370400440532013000';
+const GERMAN_IBAN = 'DE45999000000048271650';
 const QR_REFERENCE = '700000000482716002027030115';
 const MISTYPED_QR_REFERENCE = '700000000482716002027030116';
 
 test.each([
-  'ch93 0076 2011 6238 5295 7',
-  'IBAN: CH93-0076-2011-6238-5295-7',
-  '\u200eCH93\u00a00076 2011\n6238 5295 7\u200b',
+  'ch08 0899 9000 0071 5302 6',
+  'IBAN: CH08-0899-9000-0071-5302-6',
+  '\u200eCH08\u00a00899 9000\n0071 5302 6\u200b',
 ])('normalizes the IBAN %j', (text) => {
   expect(normalizeIban(text)).toBe(IBAN);
 });
@@ -33,9 +33,9 @@ test('ignores national check digits', () => {
 });
 
 test.each([
-  ['a wrong checksum', 'CH9400762011623852957'],
+  ['a wrong checksum', 'CH0908999000007153026'],
   ['too few characters', 'CH001234'],
-  ['a valid checksum and 22 characters', 'CH93000762011623852957'],
+  ['a valid checksum and 22 characters', 'CH08008999000007153026'],
 ])('refuses an IBAN with %s', (_, iban) => {
   expect(isValidIban(iban)).toBe(false);
 });
@@ -54,9 +54,9 @@ test.each([
 });
 
 test.each([
-  ['RF18539007547034', true],
-  ['RF240191230100405JSH0438', true],
-  ['RF720191230100405JSH0438', false],
+  ['RF85482716202703', true],
+  ['RF274827160202703TAL0115', true],
+  ['RF284827160202703TAL0115', false],
   ['RF04', false],
 ])('the validity of the creditor reference %s is %s', (reference, expectedValidity) => {
   expect(isValidCreditorReference(reference)).toBe(expectedValidity);
@@ -64,7 +64,7 @@ test.each([
 
 test.each([
   ['70 00000 00482 71600 20270 30115', QR_REFERENCE],
-  ['rf18 5390 0754 7034', 'RF18539007547034'],
+  ['rf85 4827 1620 2703', 'RF85482716202703'],
   ['Invoice 12 / a', 'Invoice 12 / a'],
 ])('normalizes the reference "%s" to "%s"', (text, expectedReference) => {
   expect(normalizeReference(text)).toBe(expectedReference);
@@ -77,18 +77,18 @@ test.each([
   ['Invoice 12', QR_IBAN, 'qrReferenceInvalid'],
   ['Invoice 12', IBAN, null],
   [MISTYPED_QR_REFERENCE, GERMAN_IBAN, null],
-  ['RF19539007547034', IBAN, 'creditorReferenceInvalid'],
+  ['RF86482716202703', IBAN, 'creditorReferenceInvalid'],
 ])('the error of reference %s with IBAN %s is %s', (reference, iban, expectedError) => {
   expect(findReferenceError(reference, iban)).toBe(expectedError);
 });
 
 test('groups an IBAN in fours', () => {
-  expect(formatIban(IBAN)).toBe('CH93 0076 2011 6238 5295 7');
+  expect(formatIban(IBAN)).toBe('CH08 0899 9000 0071 5302 6');
 });
 
 test.each([
   [QR_REFERENCE, '70 00000 00482 71600 20270 30115'],
-  ['RF18539007547034', 'RF18 5390 0754 7034'],
+  ['RF85482716202703', 'RF85 4827 1620 2703'],
   ['Invoice 1234567', 'Invoice 1234567'],
 ])('formats the reference "%s" as "%s"', (reference, expectedText) => {
   expect(formatReference(reference)).toBe(expectedText);

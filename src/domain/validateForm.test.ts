@@ -85,13 +85,13 @@ test('converts typed text to stored values', () => {
     title: ' Rent ',
     issuer: ' ',
     amount: 'Fr. 1’234.–',
-    iban: 'ch93 0076 2011 6238 5295 7',
+    iban: 'ch08 0899 9000 0071 5302 6',
   };
   expect(validateForm({ ...BILL, ...typed }, []).input).toMatchObject({
     title: 'Rent',
     issuer: null,
     amount: 123400,
-    iban: 'CH9300762011623852957',
+    iban: 'CH0808999000007153026',
   });
 });
 

@@ -20,8 +20,8 @@ async function saveScannedBill(context: TestContext) {
     issuer: 'Stadtwerke Zürisee',
     docDate: '2026-09-28',
     notes: 'Meter 2\n"Cellar"',
-    iban: 'CH4431999123000889012',
-    reference: '210000000003139471430009017',
+    iban: 'CH1230999000004827165',
+    reference: '700000000482716002027030120',
     creditorName: 'Stadtwerke Zürisee AG',
     qrPayload: 'SPC\r\n0200\r\n1',
   });

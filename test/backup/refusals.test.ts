@@ -114,7 +114,7 @@ describe('records', () => {
     ['billDetails.0.dueDate', '2027-02-30'],
     ['billDetails.0.dueDate', '1989-12-31'],
     ['billDetails.0.iban', 'CH00 1234'],
-    ['billDetails.0.reference', '210000000003139471430009018'],
+    ['billDetails.0.reference', '700000000482716002027030121'],
     ['billDetails.0.periodIndex', 7],
     ['warrantyDetails.0.months', 241],
     ['contractDetails.0.endMonths', [13]],

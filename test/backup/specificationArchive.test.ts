@@ -76,8 +76,8 @@ describe('bills', () => {
   });
 
   test('an IBAN loses its spacing', async () => {
-    expect(await importBill({ iban: 'CH93 0076 2011 6238 5295 7' })).toMatchObject({
-      details: { iban: 'CH9300762011623852957' },
+    expect(await importBill({ iban: 'CH08 0899 9000 0071 5302 6' })).toMatchObject({
+      details: { iban: 'CH0808999000007153026' },
     });
   });
 

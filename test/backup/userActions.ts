@@ -39,9 +39,9 @@ const billInput = fc.record({
   amount: fc.option(fc.integer({ min: 0, max: MAX_AMOUNT })),
   currency: fc.constantFrom(...CURRENCIES),
   dueDate: date,
-  iban: fc.constantFrom(null, 'CH93 0076 2011 6238 5295 7', 'DE89370400440532013000'),
+  iban: fc.constantFrom(null, 'CH08 0899 9000 0071 5302 6', 'DE45999000000048271650'),
   reference: fc.oneof(
-    fc.constantFrom(null, '210000000003139471430009017', 'RF18 5390 0754 7034'),
+    fc.constantFrom(null, '700000000482716002027030120', 'RF85 4827 1620 2703'),
     text,
   ),
   creditorName: fc.option(text),

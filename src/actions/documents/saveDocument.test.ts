@@ -23,7 +23,7 @@ async function createBillWithPdf() {
 }
 
 test.each([
-  createBillInput({ iban: 'CH9300762011623852957', reference: 'RF18539007547034', isPaid: true }),
+  createBillInput({ iban: 'CH0808999000007153026', reference: 'RF85482716202703', isPaid: true }),
   createWarrantyInput({ overriddenEndDate: '2030-01-01', reminderOffsets: [3] }),
   createContractInput({ renewalMonths: 1, endMonths: [3, 9] }),
   createContractInput({ minTermMonths: 0, printedLastDay: '2027-12-31', renewalMonths: 0 }),

@@ -3,7 +3,7 @@ import { editDocument, loadDocument, openAppOn } from '../../../test/testContext
 import { markDocumentDone, restoreDocument, undoStatusChange } from './changeStatus';
 import { deleteDocument } from './deleteDocument';
 
-const SLIP = { iban: 'CH9300762011623852957', reference: 'RF18539007547034' };
+const SLIP = { iban: 'CH0808999000007153026', reference: 'RF85482716202703' };
 
 test('a monthly date returns to its day after February', async () => {
   const context = await createMonthlyBill({ dueDate: '2027-01-30' });

@@ -129,7 +129,7 @@ describe('an update draft', () => {
   });
 
   test('drops the saved reference for a slip without one', async () => {
-    const slip = { iban: 'CH9300762011623852957', referenceType: 'NON', reference: '' };
+    const slip = { iban: 'CH0808999000007153026', referenceType: 'NON', reference: '' };
     const { items } = await updateBill({ reference: 'A1' }, { qrPayloads: [createPayload(slip)] });
     expect(items[0].values.reference).toBe('');
   });

@@ -34,9 +34,9 @@ test.each([
 });
 
 test.each([
-  { iban: 'CH9300762011623852957' },
+  { iban: 'CH0808999000007153026' },
   { iban: null },
-  { reference: '210000000003139471430009017' },
+  { reference: '700000000482716002027030120' },
   { reference: null },
   { currency: 'EUR' },
   { qrPayload: null },
@@ -64,7 +64,7 @@ test('sends a rendered code with the edited amount instead of the original PDF',
 });
 
 test('refuses to send a code that contradicts the saved reference', async () => {
-  const input = { ...BILL, reference: '210000000003139471430009017' };
+  const input = { ...BILL, reference: '700000000482716002027030120' };
   await expect(sendBill(input, createFakePdf([SLIP_PAGE]))).rejects.toThrow('no QR payload');
 });
 

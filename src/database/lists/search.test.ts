@@ -14,8 +14,8 @@ beforeEach(async () => {
     title: 'Stromrechnung',
     issuer: 'ÖKK',
     notes: 'Wohnung\nin Zürich',
-    iban: 'CH9300762011623852957',
-    reference: 'RF18539007547034',
+    iban: 'CH0808999000007153026',
+    reference: 'RF85482716202703',
   });
   const recognizedText = { text: 'Große Straße 1\nZähler 4711\nTotal', lang: 'de' };
   await saveInput(context, input, { id: 'bill', recognizedText });
@@ -34,8 +34,8 @@ test.each([
   ['okk', null],
   ['ökk', null],
   ['zurich', 'in Zürich'],
-  ['rf18 5390', 'RF18539007547034'],
-  ['CH93', 'CH9300762011623852957'],
+  ['rf85 4827', 'RF85482716202703'],
+  ['CH08', 'CH0808999000007153026'],
   ['ZAHLER', 'Zähler 4711'],
   ['strom 4711', 'Zähler 4711'],
 ])('"%s" finds the bill with the excerpt %j', async (query, expectedExcerpt) => {

@@ -30,7 +30,7 @@ test('completes a brand to the name of its company', () => {
 
 test.each([
   ['the recipient', 'Facture\nClient : Exemple Conseil SA'],
-  ['an addressee', 'Frau\nErika Muster\nRadweg 2\n3011 Bern'],
+  ['an addressee', 'Frau\nEmpfängerin Beispiel\nRadweg 2\n3011 Bern'],
   ['the bank', 'Bitte zahlen Sie auf unser Konto bei der Talbank AG.'],
 ])('does not suggest %s', (_, text) => {
   expect(suggestValues(text).issuer).toBeUndefined();
