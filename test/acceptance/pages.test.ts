@@ -50,7 +50,7 @@ describe('the pages of a saved document', () => {
     const services = await openPages([PHOTO]);
 
     await pressButton('Crop or rotate: Page 1');
-    for (const corner of screen.getAllByRole('slider'))
+    for (const corner of screen.getAllByRole('adjustable'))
       await performAccessibilityAction(corner, 'decrement');
     await pressButton('Done');
     await savePages();

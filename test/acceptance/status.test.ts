@@ -113,7 +113,7 @@ describe('Delete', () => {
     expect(screen.getByText('No upcoming dates')).toBeVisible();
     expect(await readHistory()).toEqual([]);
     await openTab('Folders');
-    expect(getButton('Bills, 0 documents')).toBeVisible();
+    expect(getButton(/^Bills, .*, 0 documents$/)).toBeVisible();
     services.clock.setNow('2027-12-31T09:00');
     expect(services.notificationScheduler.deliverDueRequests()).toEqual([]);
   });

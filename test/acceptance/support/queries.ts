@@ -4,7 +4,7 @@ import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 import { StyleSheet } from 'react-native';
 import type { TestInstance } from 'test-renderer';
 
-export type ControlRole = 'button' | 'tab' | 'radio' | 'checkbox' | 'switch' | 'slider';
+export type ControlRole = 'button' | 'tab' | 'radio' | 'checkbox' | 'switch';
 
 /** A row's label lists its title, value and hint. A string matches the leading parts. */
 function toLabelPattern(name: string | RegExp) {
