@@ -1,5 +1,10 @@
-import type { Quadrilateral, Vector } from '../../src/analysis/pageCorners/plane';
-import type { GrayscaleImage } from '../../src/domain/geometry';
+import {
+  containsPoint,
+  expandQuadrilateral,
+  type Quadrilateral,
+  type Vector,
+} from '../../src/analysis/pageCorners/plane';
+import type { GrayscaleImage, Size } from '../../src/domain/geometry';
 import { createUnprojection } from './perspective';
 import { Random } from './random';
 import { AMBIGUOUS_SCENES, VISIBLE_EDGE_SCENES, type Layer } from './scenes';
@@ -15,8 +20,7 @@ export interface Photo {
   contentPoints: Vector[];
 }
 
-interface Canvas {
-  width: number;
+interface Canvas extends Size {
   tones: Float32Array;
   contentMask: Uint8Array;
 }
@@ -31,6 +35,9 @@ const SAMPLE_OFFSETS = [
 /** In pixels, down and to the right. */
 const SHADOW_OFFSET = 1.5;
 
+/** In pixels: more than a curled edge and its shadow extend past the corners of a layer. */
+const LAYER_MARGIN = 12;
+
 /** The same `sceneName` and `seed` always give the same photo. */
 export function generatePhoto(sceneName: SceneName, seed: number): Photo {
   const sceneNames = Object.keys(SCENES);
@@ -38,21 +45,20 @@ export function generatePhoto(sceneName: SceneName, seed: number): Photo {
   const { frame, table, layers, light, blur, noise } = SCENES[sceneName](random);
   const { width, height } = frame;
 
-  const tones = new Float32Array(width * height).map((_, index) =>
-    table(index % width, Math.floor(index / width)),
-  );
-  const contentMask = new Uint8Array(tones.length);
-  layers.forEach((layer) => drawLayer({ width, tones, contentMask }, layer));
+  const tones = new Float32Array(width * height);
+  const canvas = { width, height, tones, contentMask: new Uint8Array(tones.length) };
+  forEachPixel(frame, (x, y, index) => {
+    tones[index] = table(x, y);
+  });
+  layers.forEach((layer) => drawLayer(canvas, layer));
 
-  const levels = blurTones(blurTones(tones, 1, blur), width, blur).map(
-    (tone, index) =>
-      255 * tone * light(index % width, Math.floor(index / width)) +
-      random.getNumber(-noise, noise),
-  );
+  const blurredTones = blurTones(blurTones(tones, 1, blur), width, blur);
+  const levels = new Float32Array(tones.length);
   const contentPoints: Vector[] = [];
-  contentMask.forEach((isContent, index) => {
-    if (isContent)
-      contentPoints.push({ x: (index % width) + 0.5, y: Math.floor(index / width) + 0.5 });
+  forEachPixel(frame, (x, y, index) => {
+    levels[index] =
+      255 * (blurredTones[index] ?? 0) * light(x, y) + random.getNumber(-noise, noise);
+    if (canvas.contentMask[index]) contentPoints.push({ x: x + 0.5, y: y + 0.5 });
   });
   return {
     image: { width, height, pixels: new Uint8Array(new Uint8ClampedArray(levels)) },
@@ -61,12 +67,23 @@ export function generatePhoto(sceneName: SceneName, seed: number): Photo {
   };
 }
 
-function drawLayer({ width, tones, contentMask }: Canvas, layer: Layer): void {
+function forEachPixel(
+  { width, height }: Size,
+  visitPixel: (x: number, y: number, index: number) => void,
+): void {
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) visitPixel(x, y, y * width + x);
+  }
+}
+
+function drawLayer(canvas: Canvas, layer: Layer): void {
+  const { tones, contentMask } = canvas;
   const { sheet } = layer;
   const findSheetPoint = createSheetMapping(layer);
-  tones.forEach((background, index) => {
-    const x = index % width;
-    const y = Math.floor(index / width);
+  const bounds = expandQuadrilateral(layer.corners, LAYER_MARGIN);
+  forEachPixel(canvas, (x, y, index) => {
+    if (!containsPoint(bounds, { x, y })) return;
+    const background = tones[index] ?? 0;
     let toneSum = 0;
     let contentSampleCount = 0;
     for (const offset of SAMPLE_OFFSETS) {
@@ -101,13 +118,19 @@ function createSheetMapping(layer: Layer): (x: number, y: number) => Vector | nu
 /** A crease is a dark line, and every second panel faces away from the light. */
 function getFoldShading({ sheet, panelCount }: Layer, y: number): number {
   const panelHeight = sheet.height / panelCount;
-  if (y >= panelHeight && y % panelHeight < 1) return 0.8;
-  return y % (2 * panelHeight) < panelHeight ? 1 : 0.93 + (0.07 * (y % panelHeight)) / panelHeight;
+  const panelIndex = Math.floor(y / panelHeight);
+  const foldDistance = y - panelIndex * panelHeight;
+  if (panelIndex > 0 && foldDistance < 1) return 0.8;
+  return panelIndex % 2 === 0 ? 1 : 0.93 + (0.07 * foldDistance) / panelHeight;
 }
 
 function blurTones(tones: Float32Array, stride: number, weight: number): Float32Array {
-  return tones.map((tone, index) => {
-    const neighborSum = (tones[index - stride] ?? tone) + (tones[index + stride] ?? tone);
-    return weight * neighborSum + (1 - 2 * weight) * tone;
-  });
+  const blurredTones = new Float32Array(tones.length);
+  for (let index = 0; index < tones.length; index++) {
+    const tone = tones[index] ?? 0;
+    const previous = tones[index >= stride ? index - stride : index] ?? 0;
+    const next = tones[index + stride < tones.length ? index + stride : index] ?? 0;
+    blurredTones[index] = weight * (previous + next) + (1 - 2 * weight) * tone;
+  }
+  return blurredTones;
 }
