@@ -2,27 +2,24 @@ import * as fc from 'fast-check';
 
 import { classifyCrop } from '../../../test/photos/classifyCrop';
 import { generatePhoto } from '../../../test/photos/generatePhoto';
+import { Random } from '../../../test/photos/random';
+import { createImage, createWord, HEIGHT, WIDTH } from '../../../test/photos/rectangles';
 import { detectPageCorners } from './detectPageCorners';
 
-const WIDTH = 300;
-const HEIGHT = 400;
 const DARK_TABLE = 70;
 const PAPER = 220;
 const INK = 30;
 const PAGE = { x: 44, y: 60, width: 212, height: 280, level: PAPER };
 
-function createImage(backgroundLevel, rectangles) {
-  const pixels = new Uint8Array(WIDTH * HEIGHT).fill(backgroundLevel);
-  for (const { x, y, width, height, level } of rectangles) {
-    for (let row = y; row < y + height; row++) {
-      pixels.fill(level, row * WIDTH + x, row * WIDTH + x + width);
-    }
-  }
-  return { width: WIDTH, height: HEIGHT, pixels };
-}
-
-function createWord(x, y, level) {
-  return [0, 4, 9, 13, 18, 22].map((offset) => ({ x: x + offset, y, width: 2, height: 3, level }));
+function createSpeckles(level) {
+  const random = new Random(1);
+  return Array.from({ length: 8000 }, () => ({
+    x: Math.floor(random.getNumber(0, WIDTH - 1)),
+    y: Math.floor(random.getNumber(0, HEIGHT - 1)),
+    width: 2,
+    height: 2,
+    level,
+  }));
 }
 
 function matchRectangle({ x, y, width, height }) {
@@ -71,6 +68,16 @@ describe('detectPageCorners', () => {
     expect(detectPageCorners(image)).toBeNull();
   });
 
+  it('returns null when a shadow dims the text of a footer band on a textured table', () => {
+    const shadedTableAndBand = { x: 0, y: 280, width: WIDTH, height: 120, level: 28 };
+    const shadedPaper = { ...PAGE, y: 280, height: 60, level: 88 };
+    const rectangles = [...createSpeckles(DARK_TABLE + 4), PAGE, shadedTableAndBand, shadedPaper];
+    expect(detectPageCorners(createImage(DARK_TABLE, rectangles))).toEqual(matchRectangle(PAGE));
+
+    const image = createImage(DARK_TABLE, [...rectangles, ...createWord(70, 346, 35)]);
+    expect(detectPageCorners(image)).toBeNull();
+  });
+
   it('returns null for a tinted box on a scanned page', () => {
     expect(detectPageCorners(createImage(255, [PAGE, ...createWord(70, 90, INK)]))).toBeNull();
   });
@@ -109,8 +116,12 @@ describe('detectPageCorners on generated photos', () => {
     expect(classifyCrop(photo, detectPageCorners(photo.image))).toBe('accurate');
   });
 
-  it('keeps the text of a footer band that resembles the table', () => {
-    const photo = generatePhoto('darkTable', 270);
+  it.each([
+    ['on a footer band that resembles the table', 'darkTable', 270],
+    ['below a fold that meets the edge of a shadow', 'recycledPaper', 100098],
+    ['between a table rule and the border of the image', 'partlyOutside', 1032],
+  ])('keeps the text %s', (_description, sceneName, seed) => {
+    const photo = generatePhoto(sceneName, seed);
     expect(classifyCrop(photo, detectPageCorners(photo.image))).not.toBe('contentLost');
   });
 

@@ -2,17 +2,19 @@ import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Corners, GrayscaleImage, Size } from '../../domain/geometry';
 import { halveImage, removeThinLines } from './filters';
-import { findBandText } from './findBandText';
 import { findEdgePoints } from './findEdgePoints';
 import { findLines } from './findLines';
+import { findMarginText } from './findMarginText';
 import { findOutlines } from './findOutlines';
 import { findPrint } from './findPrint';
+import { hasUnreliableSide } from './hasUnreliableSide';
 import {
   containsPoint,
   expandQuadrilateral,
   getDirection,
   getSides,
   type Quadrilateral,
+  type Vector,
 } from './plane';
 import { measureTilesOutside, TILE_SIZE, type Tile } from './tiles';
 
@@ -27,6 +29,9 @@ const OUTLINE_TOLERANCE = 4;
 
 /** Cameras expose a white table darker than this; scanners and screens do not. */
 const SCAN_WHITE_LEVEL = 245;
+
+/** Outside a box on the page, a few tiles on the corners and folds of the paper resemble print. */
+const MAX_FALSE_PRINT_FRACTION = 0.02;
 
 const MAX_ATTEMPTS = 3;
 
@@ -51,16 +56,23 @@ function selectOutline(candidates: Quadrilateral[], image: GrayscaleImage): Quad
   for (let attempt = 0; outline && attempt < MAX_ATTEMPTS; attempt++) {
     const tiles = measureTilesOutside(image, expandQuadrilateral(outline, OUTLINE_TOLERANCE));
     if (isMarginOfScan(tiles)) return null;
-    const print = [...findPrint(tiles, image), ...findBandText(image, outline)];
-    if (print.length === 0) return outline;
+    const print = [...findPrint(tiles, image), ...findMarginText(image, outline)];
+    if (print.length === 0) return hasUnreliableSide(image, outline) ? null : outline;
 
-    const requiredPoints = [...expandQuadrilateral(outline, -2 * OUTLINE_TOLERANCE), ...print];
-    outline = candidates.find((candidate) => {
-      const interior = expandQuadrilateral(candidate, -TILE_SIZE / 2);
-      return requiredPoints.every((point) => containsPoint(interior, point));
-    });
+    const vertices = expandQuadrilateral(outline, -2 * OUTLINE_TOLERANCE);
+    outline = candidates.find(
+      (candidate) =>
+        countPointsOutside(candidate, vertices) === 0 &&
+        countPointsOutside(candidate, print) <= MAX_FALSE_PRINT_FRACTION * print.length,
+    );
   }
   return null;
+}
+
+/** A point counts unless the whole tile around it is inside `outline`. */
+function countPointsOutside(outline: Quadrilateral, points: Vector[]): number {
+  const interior = expandQuadrilateral(outline, -TILE_SIZE / 2);
+  return points.filter((point) => !containsPoint(interior, point)).length;
 }
 
 function isMarginOfScan(tiles: Tile[]): boolean {

@@ -62,7 +62,32 @@ function calculateGradients({ width, height, pixels }: GrayscaleImage): {
       gradientsY[index] = 2 * vertical + diagonal - antidiagonal;
     }
   }
-  return { gradientsX, gradientsY };
+  return {
+    gradientsX: subtractShading(gradientsX, width),
+    gradientsY: subtractShading(gradientsY, width),
+  };
+}
+
+/**
+ * The gradient of a soft shadow hides a faint edge that crosses it. Unlike that of an edge, it is
+ * present on every side of a pixel, so the part common to three surrounding samples is subtracted.
+ */
+function subtractShading(gradients: Int16Array, width: number): Int16Array {
+  // The samples form a triangle that is wider than a sharp edge in every direction.
+  const aboveOffset = 3 * width;
+  const belowLeftOffset = width - 2;
+  const belowRightOffset = width + 2;
+  const result = gradients.slice();
+  for (let index = aboveOffset; index < gradients.length - belowRightOffset; index++) {
+    const above = gradients[index - aboveOffset] ?? 0;
+    const belowLeft = gradients[index + belowLeftOffset] ?? 0;
+    const belowRight = gradients[index + belowRightOffset] ?? 0;
+    if (above * belowLeft <= 0 || above * belowRight <= 0) continue;
+    const shading =
+      above > 0 ? Math.min(above, belowLeft, belowRight) : Math.max(above, belowLeft, belowRight);
+    result[index] = (gradients[index] ?? 0) - shading;
+  }
+  return result;
 }
 
 function isExtremum(gradients: Int16Array, index: number, stride: number): boolean {

@@ -12,20 +12,24 @@ const MIN_ISOTROPY = 0.25;
 /** The ratio of stroke contrast to `minGradient`. The corners of objects are below it. */
 const MIN_STROKE_RATIO = 0.65;
 
+/** The ratio of stroke contrast to `maxGradient`. Edges that cross wood grain are below it. */
+const MIN_STROKE_TO_EDGE_RATIO = 0.55;
+
 /** How many times stronger print is than the median tile, or than a blank tile near it. */
-const MEDIAN_FACTOR = 3;
+const MEDIAN_FACTOR = 4;
 const BLANK_FACTOR = 2;
 
 /** Those of `tiles` that appear to show text or a code, and not the texture of a table. */
 export function findPrint(tiles: Tile[], image: GrayscaleImage): Tile[] {
   const medianGradient = medianBy(tiles, ({ minGradient }) => minGradient);
+  const textureGradient = medianBy(tiles, ({ maxGradient }) => maxGradient);
   const findNearbyTiles = createNeighborSearch(tiles, 2, image.width);
   const candidates = tiles.filter(
     (tile) =>
       tile.minGradient > Math.max(MIN_GRADIENT, MIN_ISOTROPY * tile.maxGradient) &&
       (tile.minGradient > MEDIAN_FACTOR * medianGradient ||
         findNearbyTiles(tile).some((neighbor) => isBlankBackground(neighbor, tile))) &&
-      hasStrokes(tile, image),
+      hasStrokes(tile, image, textureGradient),
   );
   // A word spans several tiles; a crumb does not.
   const findAdjacentCandidates = createNeighborSearch(candidates, 1, image.width);
@@ -40,9 +44,15 @@ function isBlankBackground(neighbor: Tile, tile: Tile): boolean {
   );
 }
 
-function hasStrokes(tile: Tile, image: GrayscaleImage): boolean {
+/** `textureGradient` is that of the table, whose own marks are no stronger. */
+function hasStrokes(tile: Tile, image: GrayscaleImage, textureGradient: number): boolean {
+  const minContrast = Math.max(
+    MIN_STROKE_RATIO * tile.minGradient,
+    MIN_STROKE_TO_EDGE_RATIO * tile.maxGradient,
+    textureGradient,
+  );
   return [image.width, 1].some(
-    (stride) => measureStrokeContrast(image, tile, stride) > MIN_STROKE_RATIO * tile.minGradient,
+    (stride) => measureStrokeContrast(image, tile, stride) > minContrast,
   );
 }
 

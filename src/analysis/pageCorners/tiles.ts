@@ -64,10 +64,13 @@ export function measureStrokeContrast(
   stride: number,
 ): number {
   const offset = STROKE_RADIUS * stride;
+  // At the left and right borders of the image, `offset` would wrap around to another row.
+  const left = Math.max(tile.x - TILE_SIZE / 2, STROKE_RADIUS);
+  const right = Math.min(tile.x + TILE_SIZE / 2, width - STROKE_RADIUS);
   let sum = 0;
   for (let y = tile.y - TILE_SIZE / 2; y < tile.y + TILE_SIZE / 2; y++) {
-    const rowEnd = y * width + tile.x + TILE_SIZE / 2;
-    for (let index = rowEnd - TILE_SIZE; index < rowEnd; index++) {
+    const rowEnd = y * width + right;
+    for (let index = y * width + left; index < rowEnd; index++) {
       const center = pixels[index] ?? 0;
       const before = (pixels[index - offset] ?? center) - center;
       const after = (pixels[index + offset] ?? center) - center;
