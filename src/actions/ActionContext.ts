@@ -1,6 +1,7 @@
 import type { Mutex } from 'async-mutex';
 
 import type { Database } from '../database/openDatabase';
+import type { AttachmentFile } from '../domain/attachments';
 import { toIsoDate, type IsoDate } from '../domain/dates';
 import type { Services } from '../services/Services';
 
@@ -19,6 +20,8 @@ export interface ActionContext {
   notificationMutex: Mutex;
   /** Holds this launch's drafts and temporary files. The next launch deletes it. */
   stagingDirectoryUri: string;
+  /** The files of each open draft, which must outlive the records that refer to them. */
+  retainedFiles: Set<readonly AttachmentFile[]>;
 }
 
 export function getToday({ services }: ActionContext): IsoDate {

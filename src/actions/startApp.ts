@@ -28,6 +28,7 @@ export async function startApp(services: Services): Promise<ActionContext> {
     backupMutex: new Mutex(),
     fileMutex: new Mutex(),
     notificationMutex: new Mutex(),
+    retainedFiles: new Set(),
     stagingDirectoryUri: `${getStagingRootUri(services.fileSystem)}/${nanoid()}`,
   };
 }

@@ -41,16 +41,16 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isRunning = useRef(false);
+  const isRunningRef = useRef(false);
   const color = LABEL_COLORS[variant];
 
   async function runOnce(): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
     try {
       await onPress();
     } finally {
-      isRunning.current = false;
+      isRunningRef.current = false;
     }
   }
 

@@ -13,7 +13,13 @@ const WIDTH = 280;
 const HEIGHT = 212;
 const LINE_WIDTHS = ['100%', '100%', '58%'] as const;
 
-function Sheet({ type, style }: { type: DocumentType; style: StyleProp<ViewStyle> }): ReactNode {
+function PaperSheet({
+  type,
+  style,
+}: {
+  type: DocumentType;
+  style: StyleProp<ViewStyle>;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.sheet, style]}>
@@ -33,9 +39,9 @@ export function DocumentsIllustration({ scale = 1 }: { scale?: number }): ReactN
     <View aria-hidden style={[styles.frame, { height: HEIGHT * scale }]}>
       <View style={{ width: WIDTH, height: HEIGHT, transform: [{ scale }] }}>
         <View style={styles.disc} />
-        <Sheet type="warranty" style={styles.leftSheet} />
-        <Sheet type="contract" style={styles.rightSheet} />
-        <Sheet type="bill" style={styles.frontSheet} />
+        <PaperSheet type="warranty" style={styles.leftSheet} />
+        <PaperSheet type="contract" style={styles.rightSheet} />
+        <PaperSheet type="bill" style={styles.frontSheet} />
         <View style={styles.bell}>
           <Icon icon={Bell} color="onPrimary" />
         </View>

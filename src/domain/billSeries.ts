@@ -51,6 +51,15 @@ export function getPeriodId(seriesId: string, periodIndex: number): string {
   return periodIndex === 0 ? seriesId : `${seriesId}_${periodIndex}`;
 }
 
+export function hasPaymentSlip({ reference, qrPayload }: PaymentDetails): boolean {
+  return reference !== null || qrPayload !== null;
+}
+
+/** The answer to "Same payment slip every time?". Null until the series has had a slip to ask about. */
+export function getSlipAnswer(series: BillSeries): boolean | null {
+  return series.reusesPaymentSlip && !hasPaymentSlip(series) ? null : series.reusesPaymentSlip;
+}
+
 export function getPeriodDueDate(series: BillSeries, periodIndex: number): IsoDate {
   return addMonths(series.anchorDate, (periodIndex - series.anchorIndex) * series.intervalMonths);
 }

@@ -4,6 +4,8 @@ import { pick } from 'es-toolkit/object/pick';
 
 import {
   getPeriodDueDate,
+  getSlipAnswer,
+  hasPaymentSlip,
   isManagedPeriod,
   type BillSeries,
   type BillTemplate,
@@ -99,7 +101,9 @@ function getTemplateChanges(series: BillSeries, edit: PeriodEdit): Partial<BillT
   const { previous, bill, recurrence, appliesToLaterPeriods } = edit;
   if (appliesToLaterPeriods) return createTemplate(bill);
   const { isPaidAutomatically } = bill.details;
-  const changesSlipAnswer = recurrence.reusesPaymentSlip !== series.reusesPaymentSlip;
+  const isFirstAnswer = getSlipAnswer(series) === null && hasPaymentSlip(bill.details);
+  const changesSlipAnswer =
+    isFirstAnswer || recurrence.reusesPaymentSlip !== series.reusesPaymentSlip;
   return {
     ...(changesSlipAnswer && pick(bill.details, SLIP_FIELDS)),
     ...(isPaidAutomatically !== previous.details.isPaidAutomatically && { isPaidAutomatically }),
@@ -115,8 +119,14 @@ export function applyPeriodEdit(series: BillSeries, edit: PeriodEdit): BillSerie
   const changed = { ...series, ...recurrence, endDate, ...changes };
   if (Object.keys(changes).length === 0) return changed;
 
+  // A standing order that starts now has not paid the periods that are overdue.
+  const startsAutomaticPayment = changed.isPaidAutomatically && !series.isPaidAutomatically;
+  const overduePeriods = startsAutomaticPayment
+    ? storedPeriods.filter(({ status }) => status === 'expired')
+    : [];
   const templateIndex = Math.max(
     periodIndex,
+    ...overduePeriods.map((period) => period.periodIndex),
     changed.anchorIndex,
     findLastAutomaticPayment(storedPeriods)?.periodIndex ?? 0,
     // The values that stay in the template were never meant for the periods before it.
@@ -130,29 +140,17 @@ function getScheduledDate(series: BillSeries, { periodIndex, dueDate }: Schedule
   return periodIndex < series.anchorIndex ? dueDate : getPeriodDueDate(series, periodIndex);
 }
 
-/** Never extends a series that ends earlier. */
-function endSeries(series: BillSeries, endDate: IsoDate): BillSeries {
-  return series.endDate !== null && series.endDate < endDate ? series : { ...series, endDate };
-}
-
-/** Later periods that are due already stay, so that no unpaid bill drops out of sight. */
+/**
+ * Later periods that are due already stay, so that no unpaid bill drops out of sight. Never extends
+ * a series that ends earlier.
+ */
 export function endSeriesWith(
   series: BillSeries,
   period: ScheduledPeriod,
   today: IsoDate,
 ): BillSeries {
-  return endSeries(series, getLaterDate(getScheduledDate(series, period), today));
-}
-
-/** Later periods that were paid automatically stay. */
-export function endSeriesBefore(
-  series: BillSeries,
-  period: ScheduledPeriod,
-  storedPeriods: readonly StoredPeriod[],
-): BillSeries {
-  const dayBefore = addDays(getScheduledDate(series, period), -1);
-  const lastPaidDate = findLastAutomaticPayment(storedPeriods)?.dueDate ?? dayBefore;
-  return endSeries(series, getLaterDate(dayBefore, lastPaidDate));
+  const endDate = getLaterDate(getScheduledDate(series, period), today);
+  return series.endDate !== null && series.endDate < endDate ? series : { ...series, endDate };
 }
 
 export function excludePeriods(series: BillSeries, periodIndexes: readonly number[]): BillSeries {

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { DateTime } from 'luxon';
 
 import { calculateContractPeriod } from './contractPeriods';
-import { addMonths, advanceTimestamp, toIsoDate, toTimestamp } from './dates';
+import { addMonths, advanceTimestamp, createLocalDateTime, toIsoDate, toTimestamp } from './dates';
 import type { Bill, Contract, ContractTerms, Document, DocumentBase, Warranty } from './document';
 import type { BillInput, ContractInput, DocumentInput, WarrantyInput } from './documentInput';
 import { hasDatePassed, isMarkedPaid } from './documentStatus';
@@ -50,12 +50,12 @@ function buildBase(input: DocumentInput, options: BuildOptions): DocumentBase {
   };
 }
 
-function applyPaymentStatus(bill: Bill, isPaid: boolean, now: DateTime): Bill {
+function applyPaymentStatus(bill: Bill, isPaid: boolean, paymentTime: DateTime): Bill {
   if (!isPaid) {
     const details = { ...bill.details, paidAt: null };
     return bill.status === 'done' ? { ...bill, ...ACTIVE, details } : { ...bill, details };
   }
-  return isMarkedPaid(bill) ? bill : toPaid(bill, now);
+  return isMarkedPaid(bill) ? bill : toPaid(bill, paymentTime);
 }
 
 function buildBill(input: BillInput, options: BuildOptions): Bill {
@@ -75,7 +75,11 @@ function buildBill(input: BillInput, options: BuildOptions): Bill {
       isGenerated: false,
     },
   };
-  return applyPaymentStatus(bill, input.isPaid, options.now);
+  // An old bill that is filed as paid belongs to its own month in History, not to this one.
+  const { now } = options;
+  const isOldBill = options.previous === null && input.dueDate < toIsoDate(now);
+  const paymentTime = isOldBill ? createLocalDateTime(input.dueDate, '12:00', now.zone) : now;
+  return applyPaymentStatus(bill, input.isPaid, paymentTime);
 }
 
 function buildWarranty(input: WarrantyInput, options: BuildOptions): Warranty {

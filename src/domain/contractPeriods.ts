@@ -7,7 +7,7 @@ import {
   isWeekend,
   type IsoDate,
 } from './dates';
-import type { ContractPeriod, ContractTerms } from './document';
+import type { ContractDetails, ContractPeriod, ContractTerms } from './document';
 
 /** Swiss basic health insurance ends on 31 December with one month's notice (KVG Art. 7(2)). */
 export const HEALTH_INSURANCE_TERMS: Omit<ContractTerms, 'startDate'> = {
@@ -109,6 +109,17 @@ export function listPassedDeadlines(
     deadlines.push(cancelDeadline);
   }
   return deadlines;
+}
+
+/** The period whose deadline passed last, unless the user answered that deadline with "Kept". */
+export function findMissedPeriod(details: ContractDetails, today: IsoDate): ContractPeriod | null {
+  if (!isRenewing(details)) return null;
+  const deadline = listPassedDeadlines(
+    details,
+    details.keptDeadline ?? details.trackedSince,
+    today,
+  ).at(-1);
+  return deadline ? calculateContractPeriod(details, addDays(deadline, -1)) : null;
 }
 
 /** The first day of the term that runs on `today`. */

@@ -52,9 +52,3 @@ export function rotateCorners({ topLeft, topRight, bottomRight, bottomLeft }: Co
     bottomLeft: rotatePoint(bottomRight),
   };
 }
-
-/** The largest size with the proportions of `content` that fits into `container`. */
-export function fitInto(content: Size, container: Size): Size {
-  const scale = Math.min(container.width / content.width, container.height / content.height);
-  return { width: content.width * scale, height: content.height * scale };
-}

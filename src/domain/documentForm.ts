@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit/object/pick';
 
-import type { BillSeries, IntervalMonths } from './billSeries';
+import { getSlipAnswer, type BillSeries, type IntervalMonths } from './billSeries';
 import { getFormEndDate } from './billSeriesChanges';
 import { pickContractTerms } from './buildDocument';
 import { getDefaultCurrency, getDefaultWarrantyMonths } from './countries';
@@ -23,8 +23,8 @@ export interface FormValues {
   notes: string;
   /** Null while the offsets are the default for `type`. */
   reminderOffsets: number[] | null;
-  /** True after the user has changed the offsets in this form. */
-  hasEditedOffsets: boolean;
+  /** True when "on the day" must not be added, as after the user has changed the offsets. */
+  keepsOffsets: boolean;
 
   amount: string;
   currency: Currency;
@@ -65,7 +65,7 @@ export function createEmptyForm({ country }: Pick<Settings, 'country'>): FormVal
     docDate: null,
     notes: '',
     reminderOffsets: null,
-    hasEditedOffsets: false,
+    keepsOffsets: false,
     amount: '',
     currency: getDefaultCurrency(country),
     dueDate: null,
@@ -118,7 +118,7 @@ function toBillValues(bill: Bill, series: BillSeries | null): Partial<FormValues
     isPaid: isMarkedPaid(bill),
     intervalMonths: series?.intervalMonths ?? null,
     recurrenceEndDate: series && getFormEndDate(series, bill.details.dueDate),
-    reusesPaymentSlip: series?.reusesPaymentSlip ?? null,
+    reusesPaymentSlip: series && getSlipAnswer(series),
   };
 }
 
@@ -141,7 +141,11 @@ function toDetailValues(document: Document, series: BillSeries | null): Partial<
       };
     }
     case 'contract':
-      return toContractValues(document);
+      // The form counts down to a deadline that "Kept" has answered, which needs no reminder.
+      return {
+        ...toContractValues(document),
+        keepsOffsets: document.details.keptDeadline !== null,
+      };
     case 'other':
       return document.details;
   }

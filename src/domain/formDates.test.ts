@@ -62,7 +62,7 @@ test('adds nothing after the notification time on the due date', () => {
 });
 
 test('adds nothing to offsets that the user has edited', () => {
-  const changes = { dueDate: '2027-01-09', reminderOffsets: [3], hasEditedOffsets: true };
+  const changes = { dueDate: '2027-01-09', reminderOffsets: [3], keepsOffsets: true };
   expect(resolveBillReminders(changes)).toEqual({ offsets: [3], notice: 'allPast' });
 });
 

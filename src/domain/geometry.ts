@@ -48,3 +48,9 @@ export function toFrame(
     height: box.height * size.height + 2 * padding,
   };
 }
+
+/** The largest size with the proportions of `content` that fits into `container`. */
+export function fitInto(content: Size, container: Size): Size {
+  const scale = Math.min(container.width / content.width, container.height / content.height);
+  return { width: content.width * scale, height: content.height * scale };
+}

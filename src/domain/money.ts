@@ -14,7 +14,11 @@ export const MAX_AMOUNT: MinorUnits = 99_999_999_999;
 export type AmountError = 'amountInvalid' | 'amountAmbiguous' | 'amountTooLarge';
 type AmountResult = { amount: MinorUnits } | { error: AmountError };
 
-const CURRENCY_AFFIX = /^(?:chf|s?fr\.?|eur|€)\s*|\s*(?:chf|s?fr\.?|eur|€)$/gi;
+const CURRENCY_NAME = String.raw`chf|franken|s?fr\.?|euros?|eur|€|usd|gbp|[$£]`;
+const CURRENCY_AFFIX = new RegExp(
+  String.raw`^(?:${CURRENCY_NAME})\s*|\s*(?:${CURRENCY_NAME})$`,
+  'gi',
+);
 const DASH_DECIMALS = /[.,]\s?[-–—]{1,2}$/;
 /** `1.234` is either 1234 or an amount with three decimals. */
 const AMBIGUOUS_AMOUNT = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -29,6 +33,7 @@ const AMOUNT_FORMATS = [
 /** Parses an amount as people type it: `15,38`, `1’234.50`, `335.–`, `Fr. 80`. */
 export function parseAmount(text: string): AmountResult {
   const number = text
+    .replace(/\p{Cf}/gu, '')
     .trim()
     .replace(CURRENCY_AFFIX, '')
     .replace(DASH_DECIMALS, (suffix) => `${suffix.charAt(0)}00`);
@@ -43,7 +48,8 @@ export function parseAmount(text: string): AmountResult {
 }
 
 /** The currency that a typed or pasted amount names, if any. */
-export function findNamedCurrency(text: string): KnownCurrency | null {
+export function findNamedCurrency(text: string): Currency | null {
+  if (/usd|gbp|[$£]/i.test(text)) return 'other';
   if (/eur|€/i.test(text)) return 'EUR';
   return /chf|fr/i.test(text) ? 'CHF' : null;
 }

@@ -1,11 +1,12 @@
 import type { DateTime } from 'luxon';
 
-import { isRenewing } from './contractPeriods';
+import { calculateContractPeriod, findMissedPeriod, isRenewing } from './contractPeriods';
 import { toIsoDate, toTimestamp, type IsoDate } from './dates';
 import type { Bill, Contract, Document } from './document';
 import { hasDatePassed } from './documentStatus';
 
-export type ContractDecision = 'cancelled' | 'kept' | 'keptWithoutReminders';
+/** `cancelledEarlier`: notice was given before a deadline that the app has since counted as missed. */
+export type ContractDecision = 'cancelled' | 'cancelledEarlier' | 'kept' | 'keptWithoutReminders';
 
 function closeDocument<Closed extends Document>(
   document: Closed,
@@ -29,8 +30,14 @@ export function toDecided(contract: Contract, decision: ContractDecision, now: D
   if (decision === 'kept' && isRenewing(details)) {
     return { ...contract, details: { ...details, keptDeadline: details.cancelDeadline } };
   }
-  const outcome = decision === 'cancelled' ? 'cancelled' : 'kept';
-  return { ...closeDocument(contract, 'done', now), details: { ...details, outcome } };
+  const done = closeDocument(contract, 'done', now);
+  if (decision === 'kept' || decision === 'keptWithoutReminders') {
+    return { ...done, details: { ...details, outcome: 'kept' } };
+  }
+  const today = toIsoDate(now);
+  const missedPeriod = decision === 'cancelledEarlier' ? findMissedPeriod(details, today) : null;
+  const period = missedPeriod ?? calculateContractPeriod(details, today);
+  return { ...done, details: { ...details, ...period, outcome: 'cancelled', keptDeadline: null } };
 }
 
 export function toArchived(document: Document, now: DateTime): Document {

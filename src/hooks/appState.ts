@@ -5,9 +5,9 @@ import { updateSettings } from '../actions/updateSettings';
 import type { IsoDate } from '../domain/dates';
 import type { Settings } from '../domain/settings';
 
-export const ActionContextProvider = createContext<ActionContext | null>(null);
-export const SettingsProvider = createContext<Settings | null>(null);
-export const TodayProvider = createContext<IsoDate | null>(null);
+export const ActionsContext = createContext<ActionContext | null>(null);
+export const SettingsContext = createContext<Settings | null>(null);
+export const TodayContext = createContext<IsoDate | null>(null);
 
 export function useProvidedValue<Value>(context: Context<Value | null>): Value {
   const value = use(context);
@@ -16,11 +16,11 @@ export function useProvidedValue<Value>(context: Context<Value | null>): Value {
 }
 
 export function useActionContext(): ActionContext {
-  return useProvidedValue(ActionContextProvider);
+  return useProvidedValue(ActionsContext);
 }
 
 export function useSettings(): Settings {
-  return useProvidedValue(SettingsProvider);
+  return useProvidedValue(SettingsContext);
 }
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => Promise<void> {
@@ -30,5 +30,5 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => Promise<voi
 
 /** Changes at midnight and on return to the foreground. */
 export function useToday(): IsoDate {
-  return useProvidedValue(TodayProvider);
+  return useProvidedValue(TodayContext);
 }

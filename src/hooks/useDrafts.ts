@@ -8,7 +8,7 @@ import { useProvidedValue } from './appState';
 /** Drafts by id. Review, Pages, Crop and Analysis are separate screens that work on one draft. */
 type DraftStore = StoreApi<Record<string, Draft>>;
 
-export const DraftStoreProvider = createContext<DraftStore | null>(null);
+export const DraftStoreContext = createContext<DraftStore | null>(null);
 
 export function createDraftStore(): DraftStore {
   return createStore(() => ({}));
@@ -21,7 +21,7 @@ function selectDraft(drafts: Record<string, Draft>, draftId: string): Draft {
 }
 
 export function useDraft(draftId: string): Draft {
-  return useStore(useProvidedValue(DraftStoreProvider), (drafts) => selectDraft(drafts, draftId));
+  return useStore(useProvidedValue(DraftStoreContext), (drafts) => selectDraft(drafts, draftId));
 }
 
 interface DraftActions {
@@ -32,7 +32,7 @@ interface DraftActions {
 }
 
 export function useDraftActions(): DraftActions {
-  const store = useProvidedValue(DraftStoreProvider);
+  const store = useProvidedValue(DraftStoreContext);
   const navigation = useNavigation();
   const storeDraft = (draft: Draft): void => store.setState({ [draft.id]: draft });
   return {

@@ -18,14 +18,14 @@ export function useLocalTime(): LocalTime {
   const { formatNearDate, formatTime } = useLocale();
   const { clock } = useServices();
   const today = useToday();
-  const toLocal = (timestamp: Timestamp): DateTime =>
+  const toLocalDateTime = (timestamp: Timestamp): DateTime =>
     DateTime.fromISO(timestamp, { zone: clock.getNow().zone });
-  const getLocalDate = (timestamp: Timestamp): IsoDate => toIsoDate(toLocal(timestamp));
+  const getLocalDate = (timestamp: Timestamp): IsoDate => toIsoDate(toLocalDateTime(timestamp));
 
   return {
     getLocalDate,
     formatTimestamp(timestamp) {
-      const local = toLocal(timestamp);
+      const local = toLocalDateTime(timestamp);
       const time = [local.hour, local.minute]
         .map((part) => String(part).padStart(2, '0'))
         .join(':');

@@ -2,7 +2,6 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../services/Services';
 import type { PermissionStatus } from '../services/system';
-import { useUpdateSettings } from './appState';
 
 /** These queries are refetched on return to the foreground, as from the system settings. */
 export const PERMISSION_KEY = 'permission';
@@ -25,16 +24,4 @@ export function usePermission(serviceName: 'camera' | 'notificationScheduler'): 
   }
 
   return { status, requestPermission };
-}
-
-/** Returns the function that switches reminders on and leads the user to the permission. */
-export function useEnableReminders(): () => Promise<void> {
-  const { systemSettings } = useServices();
-  const { status, requestPermission } = usePermission('notificationScheduler');
-  const updateSettings = useUpdateSettings();
-  return async () => {
-    if (status === 'denied') await systemSettings.openAppSettings();
-    else await requestPermission();
-    await updateSettings({ notificationsOn: true });
-  };
 }

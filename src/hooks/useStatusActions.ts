@@ -53,7 +53,7 @@ export function useStatusActions(): StatusActions {
     if (!decision) return;
     offerUndo(
       await decideContract(context, documentId, decision),
-      decision === 'cancelled' ? 'cancelled' : 'kept',
+      decision === 'cancelled' || decision === 'cancelledEarlier' ? 'cancelled' : 'kept',
     );
   }
 

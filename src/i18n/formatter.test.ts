@@ -19,6 +19,10 @@ test('an amount in currency other has no code', () => {
   expect(createFormatter('de-CH').formatMoney(184000, 'other')).toBe('1’840.00');
 });
 
+test('EUR is grouped like CHF', () => {
+  expect(normalizeSpaces(createFormatter('en-CH').formatMoney(184000, 'EUR'))).toBe('EUR 1’840.00');
+});
+
 test('totals list each currency separately', () => {
   const text = createFormatter('en-CH').formatTotals({ CHF: 100, EUR: 250 });
   expect(normalizeSpaces(text)).toBe('CHF 1.00 · EUR 2.50');

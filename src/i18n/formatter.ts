@@ -1,7 +1,8 @@
 import { memoize } from 'es-toolkit/function/memoize';
+import { once } from 'es-toolkit/function/once';
 
 import { getYear, type IsoDate, type TimeOfDay } from '../domain/dates';
-import type { Currency, CurrencyTotals, KnownCurrency, MinorUnits } from '../domain/money';
+import type { Currency, CurrencyTotals, MinorUnits } from '../domain/money';
 
 const DAY_STYLES = {
   /** 6 Jan */
@@ -69,22 +70,23 @@ export function createFormatter(languageTag: string): Formatter {
     minute: '2-digit',
   }));
 
-  const getMoneyFormat = memoize(
-    (currency: KnownCurrency) =>
-      new Intl.NumberFormat(languageTag, { style: 'currency', currency, currencyDisplay: 'code' }),
+  // One pattern serves all amounts. Otherwise en-CH would group EUR with commas, and fr-CH would
+  // write a plain number with a decimal comma but money with a point.
+  const getMoneyFormat = once(
+    () =>
+      new Intl.NumberFormat(languageTag, {
+        style: 'currency',
+        currency: 'CHF',
+        currencyDisplay: 'code',
+      }),
   );
 
-  // From the currency format, because fr-CH writes money with a point and other numbers with a comma.
-  function formatAmount(amount: MinorUnits): string {
-    return formatMoney(amount, 'CHF').replace('CHF', '').trim();
-  }
-
   function formatMoney(amount: MinorUnits, currency: Currency): string {
-    if (currency === 'other') return formatAmount(amount);
-    // Systems differ in the apostrophe that groups Swiss digits.
-    return getMoneyFormat(currency)
+    const text = getMoneyFormat()
       .format(amount / 100)
-      .replaceAll("'", '’');
+      .replace('CHF', currency === 'other' ? '' : currency);
+    // Systems differ in the apostrophe that groups Swiss digits.
+    return text.replaceAll("'", '’').trim();
   }
 
   function formatTotals(totals: CurrencyTotals): string {
@@ -105,7 +107,7 @@ export function createFormatter(languageTag: string): Formatter {
       formatMonthOfDate(`2000-${String(monthNumber).padStart(2, '0')}-01`, style),
     formatWeekday,
     formatTime: (time) => formatTimeOfInstant(`2000-01-01T${time}:00Z`),
-    formatAmount,
+    formatAmount: (amount) => formatMoney(amount, 'other'),
     formatMoney,
     formatTotals,
   };

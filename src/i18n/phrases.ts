@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { getLastDay } from '../domain/contractPeriods';
 import { addDays } from '../domain/dates';
 import type { ContractPeriod, ContractTerms, NoticeUnit } from '../domain/document';
 import type { Locale } from './locale';
@@ -48,7 +49,7 @@ export function formatContractDates(
   const { nextEndDate, cancelDeadline } = contract;
   if (contract.isHealthInsuranceCH) {
     return {
-      nextEnd: formatDate(addDays(nextEndDate, -1), 'short'),
+      nextEnd: formatDate(getLastDay(contract), 'short'),
       deadline: formatDate(addDays(cancelDeadline, -1), 'short'),
     };
   }

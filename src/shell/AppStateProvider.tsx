@@ -2,12 +2,12 @@ import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-quer
 import { useEffect, useState, type ReactNode } from 'react';
 
 import type { ActionContext } from '../actions/ActionContext';
-import { getSettings } from '../database/settings';
+import { loadSettings } from '../actions/loadSettings';
 import type { Settings } from '../domain/settings';
-import { ActionContextProvider, SettingsProvider, TodayProvider } from '../hooks/appState';
+import { ActionsContext, SettingsContext, TodayContext } from '../hooks/appState';
 import { useAppStateListener } from '../hooks/useAppStateListener';
 import { DATABASE_KEY } from '../hooks/useDatabaseQuery';
-import { createDraftStore, DraftStoreProvider } from '../hooks/useDrafts';
+import { createDraftStore, DraftStoreContext } from '../hooks/useDrafts';
 import { PERMISSION_KEY } from '../hooks/usePermission';
 import { Appearance } from './Appearance';
 import { useMaintenance } from './useMaintenance';
@@ -39,7 +39,7 @@ export function AppStateProvider({
   const { data: settings } = useQuery(
     {
       queryKey: [DATABASE_KEY, 'settings'],
-      queryFn: () => database.runQuery(getSettings),
+      queryFn: () => loadSettings(context),
       initialData: initialSettings,
       gcTime: Infinity,
     },
@@ -60,15 +60,15 @@ export function AppStateProvider({
 
   return (
     <QueryClientProvider client={queryClient}>
-      <ActionContextProvider value={context}>
-        <DraftStoreProvider value={draftStore}>
-          <SettingsProvider value={settings}>
-            <TodayProvider value={today}>
+      <ActionsContext value={context}>
+        <DraftStoreContext value={draftStore}>
+          <SettingsContext value={settings}>
+            <TodayContext value={today}>
               <Appearance settings={settings}>{children}</Appearance>
-            </TodayProvider>
-          </SettingsProvider>
-        </DraftStoreProvider>
-      </ActionContextProvider>
+            </TodayContext>
+          </SettingsContext>
+        </DraftStoreContext>
+      </ActionsContext>
     </QueryClientProvider>
   );
 }

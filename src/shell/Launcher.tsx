@@ -2,9 +2,9 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import type { ActionContext } from '../actions/ActionContext';
+import { loadSettings } from '../actions/loadSettings';
 import { startApp } from '../actions/startApp';
 import { DatabaseTooNewError } from '../database/migrateDatabase';
-import { getSettings } from '../database/settings';
 import { createDefaultSettings, type Settings } from '../domain/settings';
 import { useServices, type Services } from '../services/Services';
 import { FONTS } from '../theme/typography';
@@ -20,7 +20,7 @@ async function launchApp(services: Services): Promise<Launch> {
   const fontLoading = loadFonts(FONTS).catch(console.warn);
   try {
     const context = await startApp(services);
-    return { context, settings: await context.database.runQuery(getSettings) };
+    return { context, settings: await loadSettings(context) };
   } catch (error) {
     console.warn(error);
     return { failure: error instanceof DatabaseTooNewError ? 'databaseTooNew' : 'startup' };

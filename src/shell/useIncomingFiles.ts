@@ -31,7 +31,7 @@ export function useIncomingFiles(
     // A backup does not wait for onboarding, which it replaces.
     if ((await detectFileFormat(fileSystem, firstFile.uri)) === 'zip') return importFile(firstFile);
     await waitUntilOnboarded();
-    analyzeFiles(files, NEW_DOCUMENT);
+    await analyzeFiles(files, NEW_DOCUMENT);
   }
 
   const handleFiles = useEffectEvent((files: PickedFile[]) =>

@@ -61,6 +61,18 @@ describe('a dunning letter', () => {
     expect(listRows()).toEqual(['Electricity, CHF 140.50, Due 19 Jan, in 10 days, Bill']);
   });
 
+  test('"Update it" reopens a paid bill for the new amount', async () => {
+    await importDunningLetter(
+      await launchApp({ documents: [createQrBillInput({ isPaid: true })] }),
+    );
+
+    await pressButton('Update it');
+    await pressButton('Save');
+    await pressButton('Back');
+
+    expect(listRows()).toEqual(['Electricity, CHF 140.50, Due 19 Jan, in 10 days, Bill']);
+  });
+
   test('Save without a choice adds a second bill', async () => {
     await reviewForUnpaidBill();
 

@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../fakes/createTestServices';
+import { createFakePdf } from '../fakes/fakeFiles';
 import {
   BILL_PDF,
   enterManually,
   getField,
   installApp,
+  INVOICE_PAGE,
   launchApp,
+  listRows,
   pressButton,
   renderApp,
   sendSystemEvent,
@@ -51,4 +54,20 @@ describe('a file from another app', () => {
 
     expect(screen.getByText(/^Couldn’t open that file/)).toBeVisible();
   });
+});
+
+test('PDFs that are shared together become one document each', async () => {
+  const services = await launchApp();
+
+  await sendSystemEvent(() =>
+    services.incomingFiles.sendFiles([BILL_PDF, createFakePdf([INVOICE_PAGE])]),
+  );
+  await pressButton('Save');
+  await pressButton('Save');
+  await pressButton('Back');
+
+  expect(listRows()).toEqual([
+    expect.stringContaining('CHF 248.00, Due 25 Jan'),
+    expect.stringContaining('CHF 120.50, Due 5 Feb'),
+  ]);
 });

@@ -130,10 +130,8 @@ export class HouseholdModel {
   /** `id` is a generated period. */
   endSeriesBefore(id: string, today: string) {
     const document = this.getDocument(id);
-    const lastPaid = this.findLastAutomaticPayment(document, today);
-    this.seriesById.get(document.period!.seriesId)!.endDate = lastPaid
-      ? (lastPaid.input as BillInput).dueDate
-      : shiftDays((document.input as BillInput).dueDate, -1);
+    const dayBefore = shiftDays((document.input as BillInput).dueDate, -1);
+    this.seriesById.get(document.period!.seriesId)!.endDate = dayBefore > today ? dayBefore : today;
   }
 
   snoozeDocument(documentId: string, today: string) {

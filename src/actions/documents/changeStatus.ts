@@ -37,6 +37,25 @@ function getKeptDeadline({ previous, changed }: StatusChange): IsoDate | null {
   return keptDeadline === previous.details.keptDeadline ? null : keptDeadline;
 }
 
+async function recordDecision(
+  session: Session,
+  change: StatusChange,
+  today: IsoDate,
+): Promise<void> {
+  const { changed } = change;
+  if (changed.type !== 'contract') return;
+  const { outcome, cancelDeadline } = changed.details;
+  const deadlineDate = getKeptDeadline(change);
+  if (deadlineDate) {
+    await writeDeadlineEvents(session, [
+      { documentId: changed.id, deadlineDate, outcome: 'kept', eventDate: today },
+    ]);
+  } else if (outcome === 'cancelled' && cancelDeadline <= today) {
+    // The notice arrived in time, so this deadline was not missed.
+    await deleteDeadlineEvents(session, changed.id, [cancelDeadline]);
+  }
+}
+
 function markChangedByUser(document: Document, now: DateTime): Document {
   const updated = { ...document, updatedAt: advanceTimestamp(document.updatedAt, now) };
   if (updated.type !== 'bill') return updated;
@@ -67,12 +86,7 @@ async function applyTransition(
     if (!previous || !transitioned) return null;
 
     const change = { previous, changed: markChangedByUser(transitioned, now) };
-    const deadlineDate = getKeptDeadline(change);
-    if (deadlineDate) {
-      await writeDeadlineEvents(session, [
-        { documentId, deadlineDate, outcome: 'kept', eventDate: today },
-      ]);
-    }
+    await recordDecision(session, change, today);
     await storeWithPeriods(session, change.changed, today);
     return change;
   });

@@ -1,11 +1,10 @@
 import type { DateTime } from 'luxon';
 
 import { listAttachments } from '../../database/attachments';
-import { listStoredPeriods } from '../../database/billSeries';
 import type { Session } from '../../database/openDatabase';
 import { findDocument } from '../../database/readDocuments';
 import { deleteDocuments } from '../../database/writeDocuments';
-import { endSeriesBefore, excludePeriods } from '../../domain/billSeriesChanges';
+import { endSeriesWith, excludePeriods } from '../../domain/billSeriesChanges';
 import { advanceTimestamp, toIsoDate } from '../../domain/dates';
 import type { ActionContext } from '../ActionContext';
 import { deleteUnreferencedFiles } from '../files/attachmentFiles';
@@ -13,7 +12,7 @@ import { reconcileNotifications } from '../notifications/reconcileNotifications'
 import { findMembership, storeSeries } from './seriesPeriods';
 
 interface DeleteOptions {
-  /** For a period of a recurring bill: also removes later periods that are unchanged and unpaid. */
+  /** For a period of a recurring bill: also removes later periods that are unchanged and not yet due. */
   endsSeries?: boolean;
 }
 
@@ -30,7 +29,7 @@ async function deleteRecords(
   const { period } = membership;
   const withoutPeriod = excludePeriods(membership.series, [period.periodIndex]);
   const series = options.endsSeries
-    ? endSeriesBefore(withoutPeriod, period, await listStoredPeriods(session, withoutPeriod.id))
+    ? endSeriesWith(withoutPeriod, period, toIsoDate(now))
     : withoutPeriod;
   const updatedAt = advanceTimestamp(series.updatedAt, now);
   await storeSeries(session, { ...series, updatedAt }, toIsoDate(now));

@@ -115,3 +115,10 @@ describe('deleting a document', () => {
     expect(listStoredFiles(context)).toEqual([files[0].uri]);
   });
 });
+
+test('an old bill that is filed as paid counts as paid on its due date', async () => {
+  const { context, id } = await createContextWith(
+    createBillInput({ dueDate: '2026-03-10', isPaid: true }),
+  );
+  expect(await loadDocument(context, id)).toMatchObject({ closedDate: '2026-03-10' });
+});

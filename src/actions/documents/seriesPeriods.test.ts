@@ -98,20 +98,22 @@ test('the series continues after its only stored period is deleted', async () =>
   expect(await listPeriods(context, 'id')).toEqual(['rent_1']);
 });
 
-test('deleting and stopping removes the later unpaid periods', async () => {
+test('deleting and stopping removes the periods that are not yet due, and keeps overdue ones', async () => {
   const context = await createMonthlyBill();
   await openAppOn(context, '2027-04-10');
   await deleteDocument(context, 'rent_1', { endsSeries: true });
   await openAppOn(context, '2028-01-01');
-  expect(await listPeriods(context, 'id')).toEqual(['rent']);
+  expect(await listPeriods(context, 'id')).toEqual(['rent', 'rent_2']);
 });
 
 test('deleting and stopping removes the unchanged periods before a later edit', async () => {
   const context = await createMonthlyBill();
-  await openAppOn(context, '2027-04-10');
-  await editDocument(context, 'rent_3', { amount: '99', appliesToLaterPeriods: true });
-  await deleteDocument(context, 'rent_1', { endsSeries: true });
-  expect(await listPeriods(context, 'id')).toEqual(['rent', 'rent_3']);
+  await markDocumentDone(context, 'rent');
+  const change = await markDocumentDone(context, 'rent_1');
+  await editDocument(context, 'rent_2', { amount: '99', appliesToLaterPeriods: true });
+  await undoStatusChange(context, change!);
+  await deleteDocument(context, 'rent', { endsSeries: true });
+  expect(await listPeriods(context, 'id')).toEqual(['rent_2']);
 });
 
 test('deleting and stopping keeps the later periods that were paid automatically', async () => {
@@ -127,11 +129,29 @@ test('stopping again at a later period brings no period back', async () => {
   await markDocumentDone(context, 'rent_3');
   await deleteDocument(context, 'rent_1', { endsSeries: true });
   await deleteDocument(context, 'rent_3', { endsSeries: true });
-  expect(await listPeriods(context, 'id')).toEqual(['rent']);
+  expect(await listPeriods(context, 'id')).toEqual(['rent', 'rent_2']);
 });
 
 test('deleting and stopping at the first period deletes the series', async () => {
   const context = await createMonthlyBill();
   await deleteDocument(context, 'rent', { endsSeries: true });
   expect(context.services.database.runSql('select * from bill_series')).toEqual([]);
+});
+
+test('starting automatic payment leaves overdue periods unpaid', async () => {
+  const context = await createMonthlyBill({ isPaid: true });
+  await openAppOn(context, '2027-04-10');
+  await editDocument(context, 'rent', { isPaidAutomatically: true });
+  expect(await listPeriods(context, 'status')).toEqual(['done', 'expired', 'expired', 'active']);
+});
+
+test('the first slip of a series raises the question whether it is reused', async () => {
+  const context = await createMonthlyBill();
+  await expect(editDocument(context, 'rent', SLIP)).rejects.toThrow('paymentSlipAnswerRequired');
+});
+
+test('a first slip that is reused reaches the next period', async () => {
+  const context = await createMonthlyBill({ isPaid: true });
+  await editDocument(context, 'rent', { ...SLIP, reusesPaymentSlip: true });
+  expect(await loadDocument(context, 'rent_1')).toMatchObject({ details: SLIP });
 });

@@ -133,7 +133,7 @@ describe('stopping', () => {
     await markDocumentDone(context, 'rent_3');
     await deleteDocument(context, 'rent_1', { endsSeries: true });
     await editDocument(context, 'rent_3', { notes: 'Refunded' });
-    expect(await listPeriods(context, 'id')).toEqual(['rent', 'rent_3']);
+    expect(await listPeriods(context, 'id')).toEqual(['rent', 'rent_2', 'rent_3']);
   });
 
   test('is undone by removing the end date', async () => {

@@ -16,6 +16,9 @@ interface FieldSource {
   mark: PageMark | null;
 }
 
+/** What Review points out when a new slip updates a saved bill. */
+export type UpdateNotice = 'accountChanged' | 'billReopened';
+
 /** One document to review. */
 export interface DraftItem {
   documentId: string;
@@ -33,7 +36,7 @@ export interface Draft {
   origin: DocumentOrigin;
   files: DraftFile[];
   items: DraftItem[];
-  notices: (CaptureNotice | 'accountChanged')[];
+  notices: (CaptureNotice | UpdateNotice)[];
   printedDates: IsoDate[];
   textLanguage: string | null;
 }

@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit/array/union';
 import { pick } from 'es-toolkit/object/pick';
 import { nanoid } from 'nanoid';
 
@@ -5,11 +6,12 @@ import { findOcrResult } from '../../database/ocrResults';
 import { MANUAL_ORIGIN } from '../../domain/buildDocument';
 import type { DocumentType } from '../../domain/document';
 import { createEmptyForm, toFormValues, type FormValues } from '../../domain/documentForm';
-import { normalizeIban } from '../../domain/paymentCodes';
+import { normalizePaymentCode } from '../../domain/paymentCodes';
 import type { ActionContext } from '../ActionContext';
+import type { PreparedFiles } from '../capture/prepareFiles';
 import { loadDocumentRecord, type DocumentRecord } from '../documents/loadDocumentRecord';
 import { loadSettings } from '../loadSettings';
-import type { Draft, DraftItem } from './Draft';
+import type { Draft, DraftItem, UpdateNotice } from './Draft';
 import { toDraftFiles } from './recognizedText';
 
 async function createDraft(
@@ -92,6 +94,19 @@ function listSlipFields(values: FormValues): (keyof FormValues)[] {
   return values.amount ? [...filledFields, 'currency'] : filledFields;
 }
 
+/** A slip with a new amount or date is a new demand, so it reopens a paid bill. */
+function listUpdateNotices(saved: Partial<FormValues>, slip: FormValues): UpdateNotice[] {
+  function isChanged(field: 'iban' | 'amount' | 'dueDate'): boolean {
+    const [before, after] = [saved[field], slip[field]];
+    return Boolean(before && after && normalizePaymentCode(before) !== normalizePaymentCode(after));
+  }
+
+  const notices: UpdateNotice[] = [];
+  if (isChanged('iban')) notices.push('accountChanged');
+  if (saved.isPaid && (isChanged('amount') || isChanged('dueDate'))) notices.push('billReopened');
+  return notices;
+}
+
 /** An edit of the saved bill `billId` that takes the pages of `draft` and the slip of `item`. */
 export async function createUpdateDraft(
   context: ActionContext,
@@ -104,20 +119,31 @@ export async function createUpdateDraft(
   const edit = await createEditDraft(context, record);
 
   const slipFields = listSlipFields(item.values);
+  const saved = toFormValues(record.document, record.series);
+  const notices = listUpdateNotices(saved, item.values);
   const items = edit.items.map((editItem) => ({
     ...editItem,
-    values: { ...editItem.values, ...pick(item.values, slipFields) },
+    values: {
+      ...editItem.values,
+      ...pick(item.values, slipFields),
+      notes: [saved.notes, item.values.notes].filter(Boolean).join('\n'),
+      isPaid: editItem.values.isPaid && !notices.includes('billReopened'),
+    },
     sources: pick(item.sources, slipFields),
   }));
-  const savedIban = record.document.type === 'bill' ? record.document.details.iban : null;
-  const isOtherAccount =
-    savedIban && item.values.iban && normalizeIban(item.values.iban) !== savedIban;
+  const files = [...edit.files, ...draft.files];
   return {
     ...draft,
     id: edit.id,
     mode: edit.mode,
-    files: [...edit.files, ...draft.files],
+    files,
     items,
-    notices: isOtherAccount ? [...draft.notices, 'accountChanged'] : draft.notices,
+    notices: [...draft.notices, ...notices],
   };
+}
+
+/** Notices about the text or codes of added pages would say nothing about the form. */
+export function appendCapture(draft: Draft, { files, notices }: PreparedFiles): Draft {
+  const pdfNotices = notices.filter((notice) => notice.startsWith('pdf'));
+  return { ...draft, files: [...draft.files, ...files], notices: union(draft.notices, pdfNotices) };
 }

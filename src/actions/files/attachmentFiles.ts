@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit/array/difference';
+
 import { selectUnreferencedUris } from '../../database/attachments';
 import { ATTACHMENT_DIRECTORY, type LocatedFile } from '../../domain/attachments';
 import type { ActionContext } from '../ActionContext';
@@ -22,7 +24,14 @@ export async function storeStagedFiles(
   }
 }
 
-/** Deletes those of `localUris` that no attachment refers to. The caller holds `fileMutex`. */
+/** Keeps an import or a delete from removing `files`. Returns the function that releases them. */
+export function retainFiles(context: ActionContext, files: readonly LocatedFile[]): () => void {
+  const entry = [...files];
+  context.retainedFiles.add(entry);
+  return () => context.retainedFiles.delete(entry);
+}
+
+/** Deletes those of `localUris` that no attachment or draft refers to. The caller holds `fileMutex`. */
 export async function deleteUnreferencedFiles(
   context: ActionContext,
   localUris: readonly string[],
@@ -33,7 +42,8 @@ export async function deleteUnreferencedFiles(
     const unreferencedUris = await context.database.runQuery((session) =>
       selectUnreferencedUris(session, localUris),
     );
-    for (const localUri of unreferencedUris) {
+    const retainedUris = [...context.retainedFiles].flat().map(({ localUri }) => localUri);
+    for (const localUri of difference(unreferencedUris, retainedUris)) {
       await fileSystem.deletePath(getPageCacheUri(fileSystem, localUri));
       await fileSystem.deletePath(resolveLocalUri(fileSystem, localUri));
     }

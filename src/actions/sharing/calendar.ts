@@ -1,4 +1,5 @@
 import { createEvents, type Alarm, type DateArray, type EventAttributes } from 'ics';
+import type { DateTime } from 'luxon';
 
 import { listOpenDocuments } from '../../database/readDocuments';
 import {
@@ -37,18 +38,25 @@ function createAlarm(description: string, offsetDays: number, notifyTime: TimeOf
   return { action: 'display', description, trigger: { minutes, before: minutesBefore > 0 } };
 }
 
-function createEvent(document: Document, target: Target, settings: Settings): EventAttributes {
+function createEvent(
+  document: Document,
+  target: Target,
+  settings: Settings,
+  now: DateTime,
+): EventAttributes {
   const { t, formatMoney } = getLocale(settings);
   const title = removeControlCharacters(t(`calendar.${target.kind}`, { title: document.title }));
   const payment = document.type === 'bill' ? document.details : null;
   const money =
     payment && payment.amount !== null ? formatMoney(payment.amount, payment.currency) : '';
   const descriptionLines = [document.issuer ?? '', money, t('detail.checkOriginal')];
-  const editedSeconds = (Date.parse(document.updatedAt) - Date.parse(document.createdAt)) / 1000;
+  // Renewal moves a date without changing `updatedAt`, so the time of the export counts too.
+  const revisionTime = Math.max(now.toMillis(), Date.parse(document.updatedAt));
+  const ageSeconds = (revisionTime - Date.parse(document.createdAt)) / 1000;
   return {
     // With the same UID and a higher sequence, a calendar updates the event instead of adding one.
     uid: `${encodeURIComponent(document.id)}@due-dates`,
-    sequence: Math.max(0, Math.ceil(editedSeconds)),
+    sequence: Math.max(0, Math.ceil(ageSeconds)),
     title,
     description: descriptionLines.filter(Boolean).map(removeControlCharacters).join('\n'),
     start: toDateArray(target.date),
@@ -70,7 +78,7 @@ export async function shareDeadlines(
   const today = getToday(context);
   const events = documents.flatMap((document) => {
     const target = getTarget(document, today);
-    return target ? createEvent(document, target, settings) : [];
+    return target ? createEvent(document, target, settings, context.services.clock.getNow()) : [];
   });
   if (events.length === 0) return false;
 

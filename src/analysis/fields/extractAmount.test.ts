@@ -45,3 +45,9 @@ test.each([
 ])('suggests nothing for %s', (_, text) => {
   expect(suggestValues(text).amount).toBeUndefined();
 });
+
+test('a statement that ends in a refund has no amount to pay', () => {
+  const text =
+    'Rechnungsbetrag        1234.50\nGeleistete Abschläge   -1320.00\nIhr Guthaben             85.50';
+  expect(suggestValues(text).amount).toBeUndefined();
+});

@@ -32,7 +32,18 @@ export function extractAmount(content: ParsedText): AmountMention | null {
     findLargestTotal(amounts) ??
     findRequestedAmount(content, amounts);
   const finalTotal = total && findAdjustedTotal(content, amounts, total);
-  return finalTotal && finalTotal.value > 0 ? finalTotal : null;
+  if (!finalTotal || finalTotal.value <= 0) return null;
+  return isOverpaid(content, amounts, finalTotal) ? null : finalTotal;
+}
+
+/** True for a statement such as "total 100, prepayments 120, your credit 20". */
+function isOverpaid(content: ParsedText, amounts: RankedAmount[], total: RankedAmount): boolean {
+  const [prepayment, balance] = amounts.slice(amounts.indexOf(total) + 1);
+  if (!prepayment || !balance) return false;
+  return (
+    Math.abs(prepayment.value) - total.value === Math.abs(balance.value) &&
+    isInContextOf(content, balance, ['creditBalance'])
+  );
 }
 
 /** The largest of the best-labelled amounts; the others are the totals of sections. */

@@ -161,6 +161,7 @@ export const de: Vocabulary = {
       gezahlt*, geleistete*, erhalten*, zahlungen, guthaben, gutschrift, zu ihren gunsten,
       mahngebühr*, mahnspesen, verzugszins*, versand*, porto, rückgeld, gegeben, gespart,
       ersparnis, punkte, trinkgeld, franchise, selbstbehalt, kaution, *kapital, *rundung`,
+    creditBalance: `guthaben, gutschrift, *erstattung, rückzahlung, zu ihren gunsten`,
     currencyLabel: `währung`,
     swissFranc: `chf, fr, sfr, franken`,
     euro: `eur, euro, €`,

@@ -127,6 +127,7 @@ export const en: Vocabulary = {
       last bill, deposit, prepaid, paid, received, payments, credit, credits, refund, savings,
       saved, rounding, shipping, postage, late fee, interest, change, tendered, tip, points,
       minimum, if paid after, excess, due after, after due date`,
+    creditBalance: `credit, refund, overpayment, in your favour, in your favor`,
     currencyLabel: `currency`,
     swissFranc: ``,
     euro: ``,

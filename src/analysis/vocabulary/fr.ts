@@ -130,6 +130,7 @@ export const fr: Vocabulary = {
       acompte, acomptes, arrhes, payé, réglé, versé, versés, reçu, en votre faveur, arrondi,
       frais de rappel, frais de port, indemnité, pénalité*, intérêts, rendu, dont, capital,
       dépôt de garantie, éco participation, tiers`,
+    creditBalance: `en votre faveur, trop perçu, trop versé, remboursement`,
     currencyLabel: `monnaie, devise`,
     swissFranc: `francs, frs`,
     euro: `euros`,

@@ -118,6 +118,7 @@ export const it: Vocabulary = {
     otherAmount: `subtotale, sub totale, totale parziale, riporto, sconti, abbuono, acconto,
       acconti, anticipo, pagato, versato, ritenuta, bollo, arrotondament*, spese, interessi,
       resto, di cui, merce, capitale, cap soc, deposito, massimale, a suo favore, a credito`,
+    creditBalance: `a suo favore, a vostro favore, a credito, rimborso`,
     currencyLabel: `valuta, divisa`,
     swissFranc: `franchi`,
     euro: ``,

@@ -95,6 +95,8 @@ interface Phrases {
   tax: PhraseList;
   /** Any other amount that is not the one to pay. */
   otherAmount: PhraseList;
+  /** A balance in the customer's favour. */
+  creditBalance: PhraseList;
   currencyLabel: PhraseList;
   swissFranc: PhraseList;
   euro: PhraseList;

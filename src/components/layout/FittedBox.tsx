@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { fitInto } from '../../domain/cropping';
-import type { Size } from '../../domain/geometry';
+import { fitInto, type Size } from '../../domain/geometry';
 
 interface FittedBoxProps {
   proportions: Size;

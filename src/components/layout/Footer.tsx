@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, useEffect, useState, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,9 @@ import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { createStyles } from '../../theme/useTheme';
 
 export const FOOTER_PADDING = SPACING.md;
+
+/** The second tap of a double tap must not press the button that replaces the first one. */
+export const DOUBLE_TAP_MILLISECONDS = 500;
 
 interface FooterProps extends Pick<ViewProps, 'children' | 'onLayout'> {
   hasBorder?: boolean;
@@ -15,7 +18,20 @@ interface FooterProps extends Pick<ViewProps, 'children' | 'onLayout'> {
 export function Footer({ hasBorder = false, ...props }: FooterProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, FOOTER_PADDING);
-  return <View style={[styles.footer, hasBorder && styles.border, { paddingBottom }]} {...props} />;
+  const [acceptsTouches, setAcceptsTouches] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_MILLISECONDS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  return (
+    <View
+      pointerEvents={acceptsTouches ? 'auto' : 'none'}
+      style={[styles.footer, hasBorder && styles.border, { paddingBottom }]}
+      {...props}
+    />
+  );
 }
 
 /** Buttons side by side, or one above the other when their labels do not fit. */

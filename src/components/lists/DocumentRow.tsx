@@ -50,7 +50,7 @@ export function DocumentRow({
   const titleVariant = useIsNarrowLayout() ? 'label' : 'bodyStrong';
   const { type, title, amount, currency } = document;
   const money = amount !== null && currency !== null ? formatMoney(amount, currency) : null;
-  const sentence = [
+  const labelParts = [
     title,
     money,
     subtitle,
@@ -63,7 +63,7 @@ export function DocumentRow({
   return (
     <SwipeableRow
       itemKey={document.id}
-      accessibilityLabel={sentence.filter(Boolean).join(', ')}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       actions={actions}
       onPress={onPress}
     >

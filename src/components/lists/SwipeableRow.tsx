@@ -53,7 +53,7 @@ export function SwipeableRow({
   }, [isOpen, openKey]);
 
   const rowOpacity = useSharedValue(1);
-  const fading = useAnimatedStyle(() => ({ opacity: rowOpacity.get() }));
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: rowOpacity.get() }));
 
   async function runAction({ removesRow, onPress: performAction }: SwipeAction): Promise<void> {
     swipeableRef.current?.close();
@@ -111,7 +111,7 @@ export function SwipeableRow({
         onPress={isOpen ? noop : onPress}
         style={styles.row}
       >
-        <Animated.View style={fading}>{children}</Animated.View>
+        <Animated.View style={opacityStyle}>{children}</Animated.View>
       </Touchable>
     </Swipeable>
   );

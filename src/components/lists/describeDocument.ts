@@ -48,8 +48,8 @@ export function describeStatus(
 export function describeIssuerAndDate(
   locale: Locale,
   document: DocumentSummary,
-  date: IsoDate | null,
   today: IsoDate,
+  date: IsoDate | null = document.historyDate ?? document.targetDate,
 ): string {
   const dateText = date && locale.formatNearDate(date, 'short', today);
   return joinParts(document.issuer, dateText) || locale.t('lists.noDate');

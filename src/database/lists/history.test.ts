@@ -83,8 +83,11 @@ test('totals the paid bills by month of payment and currency', async () => {
   await saveInput(context, createBillInput({ amount: 2, isPaidAutomatically: true }));
   await saveInput(context, createBillInput({ amount: 4 }));
   await openAppOn(context, '2027-03-01');
-  await saveInput(context, createBillInput({ amount: 8, isPaid: true }));
-  await saveInput(context, createBillInput({ amount: 16, isPaid: true, currency: 'EUR' }));
+  await saveInput(context, createBillInput({ amount: 8, dueDate: '2027-04-05', isPaid: true }));
+  await saveInput(
+    context,
+    createBillInput({ amount: 16, dueDate: '2027-04-05', isPaid: true, currency: 'EUR' }),
+  );
   expect(await context.database.runQuery((session) => listPaidTotals(session, '2027-02'))).toEqual([
     { month: '2027-02', currency: 'CHF', amount: 2 },
     { month: '2027-03', currency: 'CHF', amount: 8 },

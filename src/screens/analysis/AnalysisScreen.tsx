@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { CaptureError } from '../../actions/capture/CaptureError';
 import { Button } from '../../components/Button';
@@ -54,7 +55,7 @@ function AnalysisFailure({
   );
 }
 
-export function AnalysisScreen(props: ScreenProps<'Analysis'>): ReactNode {
+function RunningAnalysis(props: ScreenProps<'Analysis'>): ReactNode {
   const { t } = useLocale();
   const { state, progress, skipReading, continueWithSlips } = useAnalysis(props);
   const pages = listPages(progress.files);
@@ -85,4 +86,12 @@ export function AnalysisScreen(props: ScreenProps<'Analysis'>): ReactNode {
       )}
     </Screen>
   );
+}
+
+/** Files that arrive together open one screen each. Each starts when the user reaches it. */
+export function AnalysisScreen(props: ScreenProps<'Analysis'>): ReactNode {
+  const isFocused = useIsFocused();
+  const [hasStarted, setHasStarted] = useState(isFocused);
+  if (isFocused && !hasStarted) setHasStarted(true);
+  return hasStarted ? <RunningAnalysis {...props} /> : null;
 }

@@ -10,7 +10,7 @@ import Animated, {
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { Page } from '../../domain/attachments';
-import { fitInto } from '../../domain/cropping';
+import { fitInto } from '../../domain/geometry';
 import { PAPER_COLORS } from '../../theme/colors';
 import { RADII, SOFT_SHADOW, SPACING } from '../../theme/metrics';
 import { createStyles } from '../../theme/useTheme';
@@ -26,11 +26,11 @@ export function ScanningPage({ page }: { page: Page | undefined }): ReactNode {
   const styles = useStyles();
   const maxEdge = PAGE_HEIGHTS[useHeightClass()];
   const size = fitInto(getPageProportions(page), { width: maxEdge, height: maxEdge });
-  const travel = Math.max(size.height - GLOW_HEIGHT, 0);
+  const travelDistance = Math.max(size.height - GLOW_HEIGHT, 0);
 
   const sweep = useSharedValue(0);
   const linePosition = useAnimatedStyle(() => ({
-    transform: [{ translateY: sweep.get() * travel }],
+    transform: [{ translateY: sweep.get() * travelDistance }],
   }));
   useEffect(() => {
     sweep.set(withRepeat(withTiming(1, { duration: SWEEP_MILLISECONDS }), -1, true));

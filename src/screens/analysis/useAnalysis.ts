@@ -1,3 +1,5 @@
+import { StackActions } from '@react-navigation/native';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { PaymentSlip } from '../../analysis/types';
@@ -9,8 +11,9 @@ import {
 import { CaptureError } from '../../actions/capture/CaptureError';
 import { discardDraftFiles } from '../../actions/capture/draftFiles';
 import { createCapturedDraft } from '../../actions/drafts/createCapturedDraft';
-import { createUpdateDraft } from '../../actions/drafts/createDrafts';
+import { appendCapture, createUpdateDraft } from '../../actions/drafts/createDrafts';
 import { useActionContext } from '../../hooks/appState';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraftActions } from '../../hooks/useDrafts';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -40,18 +43,15 @@ export function useAnalysis({ navigation, route }: ScreenProps<'Analysis'>): Ana
     hasQrBill: false,
   });
   const isHandedOverRef = useRef(false);
+  // An imported file still exists elsewhere, but scanned pages do not.
+  useDiscardGuard(source === 'scan' && state.phase !== 'failed', isHandedOverRef);
 
   async function continueWithSlips(capture: Capture, slips: PaymentSlip[]): Promise<void> {
     isHandedOverRef.current = true;
     if (target.kind === 'morePages') {
-      const draft = getDraft(target.draftId);
-      const pdfNotices = capture.notices.filter((notice) => notice.startsWith('pdf'));
-      storeDraft({
-        ...draft,
-        files: [...draft.files, ...capture.files],
-        notices: [...new Set([...draft.notices, ...pdfNotices])],
-      });
-      return navigation.goBack();
+      storeDraft(appendCapture(getDraft(target.draftId), capture));
+      // With `target`, this screen closes even when a notification has opened another above it.
+      return navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key });
     }
     const draft = await createCapturedDraft(context, capture, source, slips);
     const [item, ...otherItems] = draft.items;
@@ -90,11 +90,8 @@ export function useAnalysis({ navigation, route }: ScreenProps<'Analysis'>): Ana
     return () => {
       isMounted = false;
       skipController.abort();
-      void Promise.allSettled([
-        capturing.then((capture) =>
-          discardDraftFiles(context, isHandedOverRef.current ? [] : capture.files),
-        ),
-      ]);
+      if (isHandedOverRef.current) return;
+      capturing.then((capture) => discardDraftFiles(context, capture.files)).catch(noop);
     };
   }, [context, skipController]);
 

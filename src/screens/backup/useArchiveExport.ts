@@ -10,7 +10,7 @@ import { joinParts } from '../../components/lists/describeDocument';
 import { useToast } from '../../components/overlays/Toast';
 import { useDialogs } from '../../components/overlays/useDialogs';
 import { toTimestamp } from '../../domain/dates';
-import { useActionContext, useUpdateSettings } from '../../hooks/appState';
+import { useActionContext, useSettings, useUpdateSettings } from '../../hooks/appState';
 import { formatFileSize } from '../../i18n/phrases';
 import { useLocale } from '../../i18n/useLocale';
 import { useArchiveTask } from './useArchiveTask';
@@ -24,6 +24,7 @@ export function useArchiveExport(): () => Promise<void> {
   const { askQuestion } = useDialogs();
   const runTask = useArchiveTask();
   const showToast = useToast();
+  const { backupMode } = useSettings();
   const updateSettings = useUpdateSettings();
   const { sharing, clock } = context.services;
 
@@ -66,6 +67,8 @@ export function useArchiveExport(): () => Promise<void> {
       if (!isSaved) return;
       showToast({ message: t('backup.export.saved') });
     }
-    await updateSettings({ lastBackupAt: toTimestamp(clock.getNow()) });
+    // An export, which may never have been sent, must not postpone an automatic backup.
+    if (backupMode === 'manual')
+      await updateSettings({ lastBackupAt: toTimestamp(clock.getNow()) });
   };
 }

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
+import { groupByDocument } from '../../actions/capture/groupByDocument';
 import { createManualDraft } from '../../actions/drafts/createDrafts';
 import { useOverlays } from '../../components/overlays/OverlayHost';
 import { MAX_PAGE_COUNT } from '../../domain/attachments';
@@ -20,7 +21,7 @@ interface CaptureActions {
   /** Asks how to capture. `manualType` is the type that manual entry starts with. */
   openCapture: (request?: CaptureRequest, manualType?: DocumentType) => Promise<void>;
   /** Does nothing for no files, which is a cancelled picker. */
-  analyzeFiles: (files: PickedFile[], request: CaptureRequest) => void;
+  analyzeFiles: (files: PickedFile[], request: CaptureRequest) => Promise<void>;
 }
 
 export function useCapture(): CaptureActions {
@@ -31,14 +32,22 @@ export function useCapture(): CaptureActions {
   // Loads the permission ahead, so that the sheet does not change while it rises.
   usePermission('camera');
 
-  function analyzeFiles(files: PickedFile[], request: CaptureRequest): void {
-    const params: RootParams['Analysis'] = {
-      ...request,
-      files,
-      source: 'import',
-      livePayload: null,
-    };
-    if (files.length > 0) navigation.dispatch(StackActions.push('Analysis', params));
+  async function analyzeFiles(pickedFiles: PickedFile[], request: CaptureRequest): Promise<void> {
+    if (pickedFiles.length === 0) return;
+    const groups =
+      request.target.kind === 'newDocument'
+        ? await groupByDocument(context.services.fileSystem, pickedFiles)
+        : [pickedFiles];
+    // The first document ends up on top of the stack.
+    for (const files of groups.reverse()) {
+      const params: RootParams['Analysis'] = {
+        ...request,
+        files,
+        source: 'import',
+        livePayload: null,
+      };
+      navigation.dispatch(StackActions.push('Analysis', params));
+    }
   }
 
   async function openCapture(

@@ -9,10 +9,20 @@ import type { ReactNode } from 'react';
 import type { DocumentRecord } from '../../actions/documents/loadDocumentRecord';
 import { Button } from '../../components/Button';
 import { ButtonRow, Footer } from '../../components/layout/Footer';
+import { supportsQrBills, type CountryCode } from '../../domain/countries';
+import type { Bill } from '../../domain/document';
 import { isOpen } from '../../domain/documentStatus';
+import { needsPayment } from '../../domain/reminders/occurrences';
+import { useSettings } from '../../hooks/appState';
 import { useStatusActions } from '../../hooks/useStatusActions';
 import { useLocale } from '../../i18n/useLocale';
 import { usePayment } from '../pay/usePayment';
+
+/** False when there is nothing to pay, or nothing that the Pay sheet could show. */
+function offersPayment({ details }: Bill, country: CountryCode): boolean {
+  if (!needsPayment({ payment: details })) return false;
+  return supportsQrBills(country) || (details.amount ?? details.iban ?? details.reference) !== null;
+}
 
 export function DetailFooter({
   record: { document, files, series },
@@ -22,23 +32,22 @@ export function DetailFooter({
   const { t } = useLocale();
   const navigation = useNavigation();
   const { markDone, restoreWithUndo } = useStatusActions();
+  const { country } = useSettings();
   const payBill = usePayment();
   const isDocumentOpen = isOpen(document);
 
   return (
-    <Footer>
+    // The key mounts a new footer when its buttons change, which makes it ignore a double tap.
+    <Footer key={String(isDocumentOpen)}>
       <ButtonRow>
-        {document.type === 'bill' &&
-          isDocumentOpen &&
-          document.details.amount !== 0 &&
-          !document.details.isPaidAutomatically && (
-            <Button
-              variant="secondary"
-              icon={QrCode}
-              label={t('pay.action')}
-              onPress={() => payBill({ bill: document, files, series })}
-            />
-          )}
+        {document.type === 'bill' && isDocumentOpen && offersPayment(document, country) && (
+          <Button
+            variant="secondary"
+            icon={QrCode}
+            label={t('pay.action')}
+            onPress={() => payBill({ bill: document, files, series })}
+          />
+        )}
         {document.type === 'contract' && isDocumentOpen && (
           <Button
             variant="secondary"

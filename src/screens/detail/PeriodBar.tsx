@@ -35,7 +35,7 @@ export function PeriodBar({
   const dayCount = Math.max(countDaysBetween(startDate, endDate), 1);
   const getPercentage = (date: IsoDate): number =>
     clamp((100 * countDaysBetween(startDate, date)) / dayCount, 0, 100);
-  const elapsed = getPercentage(today);
+  const elapsedPercentage = getPercentage(today);
   const showsToday = today >= startDate && today <= endDate;
 
   return (
@@ -44,17 +44,19 @@ export function PeriodBar({
         {showsToday && (
           // The spacers keep the label above the marker and inside the card at both ends.
           <View style={styles.todayLine}>
-            <View style={{ flexGrow: elapsed }} />
+            <View style={{ flexGrow: elapsedPercentage }} />
             <View style={styles.todayLabel}>
               <Text variant="micro" color="onPrimary">
                 {t('common.today')}
               </Text>
             </View>
-            <View style={{ flexGrow: 100 - elapsed }} />
+            <View style={{ flexGrow: 100 - elapsedPercentage }} />
           </View>
         )}
         <View style={styles.track}>
-          <View style={[styles.fill, { width: `${elapsed}%`, backgroundColor: colors[tone] }]} />
+          <View
+            style={[styles.fill, { width: `${elapsedPercentage}%`, backgroundColor: colors[tone] }]}
+          />
           {deadlineDate !== undefined && (
             <View
               style={[
@@ -63,7 +65,7 @@ export function PeriodBar({
               ]}
             />
           )}
-          {showsToday && <View style={[styles.todayMarker, { left: `${elapsed}%` }]} />}
+          {showsToday && <View style={[styles.todayMarker, { left: `${elapsedPercentage}%` }]} />}
         </View>
       </View>
       <View style={styles.labels}>

@@ -10,7 +10,7 @@ import type { Reminder } from '../../domain/reminders/reminder';
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { formatOffset } from '../../i18n/phrases';
 import { useLocale } from '../../i18n/useLocale';
-import { RemindersBanner } from '../upcoming/UpcomingBanners';
+import { RemindersBanner } from '../settings/RemindersBanner';
 
 export function ReminderList({ reminders }: { reminders: Reminder[] }): ReactNode {
   const { t } = useLocale();

@@ -74,7 +74,7 @@ const FolderList = memo(function FolderList({
           subtitle={describeIssuerAndDate(
             locale,
             document,
-            document.historyDate ?? document.targetDate,
+
             today,
           )}
           status={describeStatus(locale, document, today)}

@@ -104,6 +104,7 @@ export function HistoryScreen(): ReactNode {
         renderRow={(entry) => (
           <DocumentRow
             document={entry.document}
+            // The month's heading has the year, so the date is formatted as seen from its own day.
             subtitle={describeIssuerAndDate(locale, entry.document, entry.date, entry.date)}
             status={describeEntry(locale, entry)}
             actions={entry.event ? [] : getSwipeActions(entry.document, 'past')}

@@ -15,10 +15,11 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { Row } from '../../components/Row';
 import { useCopy } from '../../components/useCopy';
 import type { LocatedFile } from '../../domain/attachments';
-import type { BillSeries } from '../../domain/billSeries';
+import { hasPaymentSlip, type BillSeries } from '../../domain/billSeries';
+import { supportsQrBills } from '../../domain/countries';
 import type { Bill } from '../../domain/document';
 import { toDecimalString } from '../../domain/money';
-import { useActionContext } from '../../hooks/appState';
+import { useActionContext, useSettings } from '../../hooks/appState';
 import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useLocale } from '../../i18n/useLocale';
 import { PAPER_COLORS } from '../../theme/colors';
@@ -61,10 +62,10 @@ export function PaySheet({
   const locale = useLocale();
   const { t, formatMoney } = locale;
   const context = useActionContext();
+  const { country } = useSettings();
   const { amount, currency, iban, reference, creditorName, qrPayload } = bill.details;
   const payload = getPaymentPayload(bill.details);
-  const needsSlip =
-    series !== null && !series.reusesPaymentSlip && qrPayload === null && reference === null;
+  const needsSlip = series !== null && !series.reusesPaymentSlip && !hasPaymentSlip(bill.details);
   const recipient = creditorName ?? bill.issuer;
 
   const hasLeftRef = useRef(false);
@@ -106,16 +107,15 @@ export function PaySheet({
         {reference !== null && <CopyRow title={t('pay.copyReference')} text={reference} />}
         {amount !== null && <CopyRow title={t('pay.copyAmount')} text={toDecimalString(amount)} />}
       </RowGroup>
-      {payload === null ? (
+      {payload === null && (needsSlip || supportsQrBills(country)) && (
         <Button
           variant={needsSlip ? 'primary' : 'secondary'}
           icon={ScanLine}
           label={t('capture.title.paymentSlip')}
           onPress={() => close('addSlip')}
         />
-      ) : (
-        <Button icon={Share} label={t('pay.send')} onPress={sendBill} />
       )}
+      {payload !== null && <Button icon={Share} label={t('pay.send')} onPress={sendBill} />}
     </Sheet>
   );
 }

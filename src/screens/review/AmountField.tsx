@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -30,6 +31,7 @@ function formatAmountText(text: string): string {
 function CurrencyButton(): ReactNode {
   const { t } = useLocale();
   const { chooseOption } = useDialogs();
+  const { trigger } = useFormContext();
   const { value, setValue } = useField('currency');
   const getName = (currency: Currency): string =>
     currency === 'other' ? t('review.otherCurrency') : currency;
@@ -41,7 +43,9 @@ function CurrencyButton(): ReactNode {
       options,
       selectedValue: value,
     });
-    if (choice) setValue(choice);
+    if (!choice) return;
+    setValue(choice);
+    await trigger('amount');
   }
 
   return (

@@ -11,12 +11,12 @@ import { useLocale } from '../../i18n/useLocale';
 import { ContractDates } from './ContractDates';
 import { EndMonthsRow } from './EndMonthsRow';
 import { FormDateField } from './fields/FormDateField';
-import { FormDurationRow, FormOptionRow, toMonths } from './fields/FormRows';
+import { FormDurationRow, FormOptionRow, toMonthDurations } from './fields/FormRows';
 import { useField, useFormValue } from './fields/useField';
 import { HealthInsuranceRow } from './HealthInsuranceRow';
 
 const NOTICE_PRESETS: Duration[] = [
-  ...toMonths([0, 1, 2, 3, 6]),
+  ...toMonthDurations([0, 1, 2, 3, 6]),
   { count: 30, unit: 'days' },
   { count: 60, unit: 'days' },
 ];
@@ -44,7 +44,7 @@ export function ContractFields(): ReactNode {
           {hasOwnTerms && !hasLastDay && (
             <FormDurationRow
               name="minTermMonths"
-              presets={toMonths([0, 1, 3, 6, 12, 24, 36, 60])}
+              presets={toMonthDurations([0, 1, 3, 6, 12, 24, 36, 60])}
               maxCounts={{ months: MAX_TERM_MONTHS }}
             />
           )}
@@ -53,7 +53,7 @@ export function ContractFields(): ReactNode {
           {renewalMode === 'renews' && (
             <FormDurationRow
               name="renewalMonths"
-              presets={toMonths([3, 6, 12, 24])}
+              presets={toMonthDurations([3, 6, 12, 24])}
               minCount={1}
               maxCounts={{ months: MAX_TERM_MONTHS }}
             />

@@ -8,7 +8,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { BillFields } from './BillFields';
 import { ContractFields } from './ContractFields';
 import { FormDateField } from './fields/FormDateField';
-import { FormDurationRow, toMonths } from './fields/FormRows';
+import { FormDurationRow, toMonthDurations } from './fields/FormRows';
 import { FormTextField } from './fields/FormTextField';
 import { useFormValue } from './fields/useField';
 import { RemindersSection } from './RemindersSection';
@@ -24,7 +24,7 @@ function WarrantyFields(): ReactNode {
         <FormDateField name="purchaseDate" layout="row" />
         <FormDurationRow
           name="warrantyMonths"
-          presets={toMonths([6, 12, 24, 36, 60, 120])}
+          presets={toMonthDurations([6, 12, 24, 36, 60, 120])}
           maxCounts={{ months: MAX_WARRANTY_MONTHS }}
         />
         {computedEnd !== null && (

@@ -18,7 +18,7 @@ export function RemindersSection(): ReactNode {
   const { clock } = useServices();
   const settings = useSettings();
   const offsetsField = useField('reminderOffsets');
-  const hasEditedField = useField('hasEditedOffsets');
+  const keepsOffsetsField = useField('keepsOffsets');
   const { type, hasNothingToRemind, offsets, notice } = useFormValue((values) => ({
     type: values.type,
     hasNothingToRemind:
@@ -29,7 +29,7 @@ export function RemindersSection(): ReactNode {
 
   function changeOffsets(newOffsets: number[]): void {
     offsetsField.setValue(newOffsets);
-    hasEditedField.setValue(true);
+    keepsOffsetsField.setValue(true);
   }
 
   return (

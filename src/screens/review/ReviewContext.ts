@@ -18,7 +18,7 @@ export interface Review extends Pick<Draft, 'mode' | 'origin' | 'printedDates'> 
   fieldViews: Map<FieldName, ViewHandle | null>;
 }
 
-export const ReviewProvider = createContext<Review | null>(null);
+export const ReviewContext = createContext<Review | null>(null);
 
 export function createReview(
   { mode, origin, printedDates, items }: Draft,
@@ -32,5 +32,5 @@ export function createReview(
 }
 
 export function useReview(): Review {
-  return useProvidedValue(ReviewProvider);
+  return useProvidedValue(ReviewContext);
 }

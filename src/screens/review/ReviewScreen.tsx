@@ -2,12 +2,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Crop from 'lucide-react-native/icons/crop';
 import Info from 'lucide-react-native/icons/info';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import { useState, type ReactNode, type RefObject } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { isStaged } from '../../actions/capture/draftFiles';
-import type { Draft } from '../../actions/drafts/Draft';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -16,8 +14,6 @@ import { FormContent } from '../../components/layout/FormContent';
 import { StackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/Row';
-import { useActionContext } from '../../hooks/appState';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraft } from '../../hooks/useDrafts';
 import { useLocale } from '../../i18n/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,32 +21,16 @@ import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { useHeightClass } from '../../theme/windowSize';
 import { useDraftFiles } from '../pages/useDraftFiles';
 import { DocumentFields } from './DocumentFields';
+import { DraftGuard } from './DraftGuard';
 import { MatchBanner } from './MatchBanner';
 import { PagePreview } from './PagePreview';
-import { createReview, ReviewProvider } from './ReviewContext';
+import { createReview, ReviewContext } from './ReviewContext';
 import { TypePicker } from './TypePicker';
 import { useErrorScrolling } from './useErrorScrolling';
 import { useReviewActions } from './useReviewActions';
 import { useReviewForm } from './useReviewForm';
 
-// The form state is read in these two leaves, so that a change of it does not render the fields.
-
-function DiscardGuard({
-  draft,
-  isFinishedRef,
-}: {
-  draft: Draft;
-  isFinishedRef: RefObject<boolean>;
-}): ReactNode {
-  const context = useActionContext();
-  const { isDirty } = useFormState();
-  const [initialFiles] = useState(draft.files);
-  const hasNewPages =
-    draft.files !== initialFiles || draft.files.some((file) => isStaged(context, file));
-  useDiscardGuard(isDirty || hasNewPages, isFinishedRef);
-  return null;
-}
-
+/** A leaf of its own, so that a change of the form state does not render the fields. */
 function SaveButton({
   label,
   onPress,
@@ -93,9 +73,13 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactNode {
   }
 
   return (
-    <ReviewProvider value={review}>
+    <ReviewContext value={review}>
       <FormProvider {...form}>
-        <DiscardGuard draft={draft} isFinishedRef={isFinishedRef} />
+        <DraftGuard
+          draft={draft}
+          documentId={review.item.documentId}
+          isFinishedRef={isFinishedRef}
+        />
         <Screen>
           <StackHeader exit="close" title={getTitle()}>
             {preview && (
@@ -151,7 +135,7 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactNode {
           </FormContent>
         </Screen>
       </FormProvider>
-    </ReviewProvider>
+    </ReviewContext>
   );
 }
 

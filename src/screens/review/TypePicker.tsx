@@ -14,7 +14,8 @@ import { useLocale } from '../../i18n/useLocale';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useIsNarrowLayout, useIsStackedLayout } from '../../theme/windowSize';
 import { createStyles, useTheme } from '../../theme/useTheme';
-import { FieldAnchor, useField } from './fields/useField';
+import { FieldAnchor } from './fields/FieldAnchor';
+import { useField } from './fields/useField';
 import { useReview } from './ReviewContext';
 
 export function TypePicker(): ReactNode {

@@ -39,20 +39,20 @@ export function useReviewActions(
   const isFinishedRef = useRef(false);
   const keepsFilesRef = useRef(false);
 
-  const discardFiles = useEffectEvent(() =>
-    discardDraftFiles(context, keepsFilesRef.current ? [] : draft.files),
-  );
-  useEffect(() => () => void discardFiles(), []);
+  const discardFiles = useEffectEvent(() => {
+    if (!keepsFilesRef.current) void discardDraftFiles(context, draft.files);
+  });
+  useEffect(() => () => discardFiles(), []);
 
   function leaveAfterSave(): void {
     const previousRoute = navigation.getState().routes.at(-2);
     const isAboveOwnDetail =
       previousRoute?.name === 'Detail' && isEqual(previousRoute.params, { documentId });
+    const isPartOfBatch = draft.items.length > 1 || previousRoute?.name === 'Analysis';
     isFinishedRef.current = true;
     keepsFilesRef.current = itemIndex + 1 < draft.items.length;
     if (keepsFilesRef.current) navigation.replace('Review', { draftId, itemIndex: itemIndex + 1 });
-    else if (draft.items.length > 1) navigation.popTo('Tabs', { screen: 'Upcoming' });
-    else if (isAboveOwnDetail) navigation.goBack();
+    else if (isPartOfBatch || isAboveOwnDetail) navigation.goBack();
     else navigation.replace('Detail', { documentId });
   }
 

@@ -40,7 +40,7 @@ export function CameraScanner({ navigation, route }: ScreenProps<'Scanner'>): Re
     cameraRef,
     maxPageCount,
   );
-  const hasRoom = retakeUri !== null || pageUris.length < maxPageCount;
+  const canAddPage = retakeUri !== null || pageUris.length < maxPageCount;
   useDiscardGuard(pageUris.length > 0, isFinishedRef);
 
   async function editPage(uri: string, title: string): Promise<void> {
@@ -122,12 +122,12 @@ export function CameraScanner({ navigation, route }: ScreenProps<'Scanner'>): Re
       <ScanStatus
         qrBill={liveCode.qrBill}
         showsForeignCode={liveCode.showsForeignCode}
-        hint={t(hasRoom ? 'scanner.hint' : 'scanner.limitReached')}
+        hint={t(canAddPage ? 'scanner.hint' : 'scanner.limitReached')}
       />
       <ScannerControls
         pageUris={pageUris}
         retakeUri={retakeUri}
-        canTakePage={hasRoom && cameraState === 'ready'}
+        canTakePage={canAddPage && cameraState === 'ready'}
         onPagePress={editPage}
         onShutter={takePage}
         onDone={finishScan}

@@ -34,7 +34,7 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }):
           subtitle={describeIssuerAndDate(
             locale,
             document,
-            document.historyDate ?? document.targetDate,
+
             today,
           )}
           status={describeStatus(locale, document, today)}

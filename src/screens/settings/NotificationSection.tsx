@@ -12,9 +12,9 @@ import { useDialogs } from '../../components/overlays/useDialogs';
 import { Row } from '../../components/Row';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSettings, useUpdateSettings } from '../../hooks/appState';
-import { useEnableReminders } from '../../hooks/usePermission';
 import { useLocale } from '../../i18n/useLocale';
-import { RemindersBanner } from '../upcoming/UpcomingBanners';
+import { RemindersBanner } from './RemindersBanner';
+import { useEnableReminders } from './useEnableReminders';
 
 export function NotificationSection(): ReactNode {
   const { t, formatTime } = useLocale();

@@ -18,9 +18,10 @@ import { Row } from '../../components/Row';
 import { useActionContext, useSettings } from '../../hooks/appState';
 import { useNextReminder } from '../../hooks/documentQueries';
 import { useLocalTime } from '../../hooks/useLocalTime';
-import { useEnableReminders, usePermission } from '../../hooks/usePermission';
+import { usePermission } from '../../hooks/usePermission';
 import { useLocale } from '../../i18n/useLocale';
-import { RemindersBanner } from '../upcoming/UpcomingBanners';
+import { RemindersBanner } from './RemindersBanner';
+import { useEnableReminders } from './useEnableReminders';
 
 export function ReminderCheckScreen(): ReactNode {
   const { t } = useLocale();

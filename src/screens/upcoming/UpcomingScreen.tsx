@@ -23,11 +23,12 @@ import type { Locale } from '../../i18n/locale';
 import { useLocale } from '../../i18n/useLocale';
 import { SPACING } from '../../theme/metrics';
 import { useHeightClass } from '../../theme/windowSize';
+import { BackupBanner } from '../backup/BackupBanner';
 import { AddButton } from '../capture/AddButton';
 import { useCapture } from '../capture/useCapture';
 import { SearchButton } from '../search/SearchButton';
+import { RemindersBanner } from '../settings/RemindersBanner';
 import { SummaryCard } from './SummaryCard';
-import { BackupBanner, RemindersBanner } from './UpcomingBanners';
 
 function describeTarget(
   { t, formatNearDate }: Locale,

@@ -2,10 +2,25 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { AccessibilityActionInfo } from 'react-native';
 import type { TestInstance } from 'test-renderer';
 
-import { waitUntilIdle } from './app';
-import { getButton, getControl, getField, getListScrollView, type ControlRole } from './queries';
+import { DOUBLE_TAP_MILLISECONDS } from '../../../src/components/layout/Footer';
+import { advanceTimers, waitUntilIdle } from './app';
+import {
+  getButton,
+  getControl,
+  getField,
+  getListScrollView,
+  listAncestors,
+  type ControlRole,
+} from './queries';
+
+/** A footer ignores touches for a moment after it appears. */
+async function waitUntilTouchable(control: TestInstance) {
+  if (listAncestors(control).some(({ props }) => props.pointerEvents === 'none'))
+    await advanceTimers(DOUBLE_TAP_MILLISECONDS);
+}
 
 async function pressControl(role: ControlRole, name: string | RegExp) {
+  await waitUntilTouchable(getControl(role, name));
   await fireEvent.press(getControl(role, name));
   await waitUntilIdle();
 }
@@ -17,6 +32,7 @@ export function pressButton(name: string | RegExp) {
 /** Both taps arrive before the app can render its reaction to the first. */
 export async function pressButtonTwice(name: string) {
   const button = getButton(name);
+  await waitUntilTouchable(button);
   await act(async () => {
     await fireEvent.press(button);
     await fireEvent.press(button);

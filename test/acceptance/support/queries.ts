@@ -23,7 +23,7 @@ function readText(element: TestInstance): string {
   return normalizeSpaces(parts.join(''));
 }
 
-function listAncestors({ parent }: TestInstance): TestInstance[] {
+export function listAncestors({ parent }: TestInstance): TestInstance[] {
   return parent ? [parent, ...listAncestors(parent)] : [];
 }
 

@@ -13,7 +13,8 @@ import { useToday } from '../../../hooks/appState';
 import { useLocale } from '../../../i18n/useLocale';
 import { SPACING } from '../../../theme/metrics';
 import { DateChips, type DateFieldName } from './DateChips';
-import { FieldAnchor, useField, useIsActiveField } from './useField';
+import { FieldAnchor } from './FieldAnchor';
+import { useField, useIsActiveField } from './useField';
 
 interface FormDateFieldProps {
   name: DateFieldName;

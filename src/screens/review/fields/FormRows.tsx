@@ -13,7 +13,8 @@ import type { NoticeUnit } from '../../../domain/document';
 import type { FormValues } from '../../../domain/documentForm';
 import { formatDuration } from '../../../i18n/phrases';
 import { useLocale } from '../../../i18n/useLocale';
-import { FieldAnchor, useField } from './useField';
+import { FieldAnchor } from './FieldAnchor';
+import { useField } from './useField';
 
 interface FormSwitchRowProps {
   name: 'isPaid' | 'isPaidAutomatically' | 'appliesToLaterPeriods';
@@ -57,7 +58,7 @@ export function FormOptionRow<Name extends OptionFieldName>({
   );
 }
 
-export function toMonths(counts: number[]): Duration[] {
+export function toMonthDurations(counts: number[]): Duration[] {
   return counts.map((count) => ({ count, unit: 'months' }));
 }
 

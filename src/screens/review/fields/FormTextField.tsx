@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { TextField, type TextFieldProps } from '../../../components/fields/TextField';
 import { useLocale } from '../../../i18n/useLocale';
-import { FieldAnchor, useField } from './useField';
+import { FieldAnchor } from './FieldAnchor';
+import { useField } from './useField';
 
 interface FormTextFieldProps extends Omit<TextFieldProps, 'label'> {
   name: 'title' | 'issuer' | 'notes' | 'amount' | 'creditorName' | 'iban' | 'reference';
