@@ -11,10 +11,14 @@ import { TYPE_ICONS } from '../../components/typeIcons';
 import { listPages } from '../../domain/attachments';
 import { useLocale } from '../../i18n/useLocale';
 import { SPACING } from '../../theme/metrics';
+import { useIsNarrowLayout } from '../../theme/windowSize';
 import { PageThumbnail } from '../pages/PageImage';
 
 const THUMBNAIL_SIZE = { width: 70, height: 98 };
 const THUMBNAIL_COUNT = 2;
+
+/** Beside the thumbnails, such a title would break inside a word or fill many lines. */
+const LONG_TITLE = /\S{15}|.{40}/;
 
 export function DetailHeading({
   record: { document, files },
@@ -24,11 +28,12 @@ export function DetailHeading({
   const { t } = useLocale();
   const navigation = useNavigation();
   const pages = listPages(files);
+  const needsFullWidth = useIsNarrowLayout() || LONG_TITLE.test(document.title);
   const hiddenPageCount = pages.length - THUMBNAIL_COUNT;
 
   return (
     <View style={styles.container}>
-      <View style={styles.texts}>
+      <View style={needsFullWidth ? styles.wideTexts : styles.texts}>
         <IconTile icon={TYPE_ICONS[document.type]} tone={document.type} />
         <Text role="heading" variant="title" selectable style={styles.title}>
           {document.title}
@@ -71,7 +76,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.xs,
   },
-  texts: { maxWidth: '100%' },
+  texts: { flex: 1 },
+  wideTexts: { maxWidth: '100%' },
   title: { marginTop: 10 },
   thumbnails: { flexDirection: 'row', gap: 6 },
   hiddenCount: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { range } from 'es-toolkit/math/range';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -98,7 +99,7 @@ export function HistoryScreen(): ReactNode {
         getKey={({ key }) => key}
         getGroup={({ date }) => getIsoMonth(date)}
         getGroupHeader={(month) => ({
-          title: formatMonthAndYear(getMonthStart(month)),
+          title: upperFirst(formatMonthAndYear(getMonthStart(month))),
           value: formatTotals(sumByCurrency(paidTotals.filter((total) => total.month === month))),
         })}
         renderRow={(entry) => (
