@@ -36,8 +36,8 @@ function countOutcomes(measurements: Measurement[]): Record<CropOutcome, number>
 function parseSeeds(): number[] {
   const { values } = parseArgs({
     options: {
-      'first-seed': { type: 'string', default: '100000' },
-      count: { type: 'string', default: '150' },
+      'first-seed': { type: 'string', default: '500000' },
+      count: { type: 'string', default: '400' },
     },
   });
   const firstSeed = z.coerce.number().int().nonnegative().parse(values['first-seed']);
