@@ -13,7 +13,7 @@ import {
   type ScheduledPeriod,
   type StoredPeriod,
 } from './billSeries';
-import { addDays, addMonths, countMonthsBetween, getLaterDate, type IsoDate } from './dates';
+import { addMonths, countMonthsBetween, getLaterDate, type IsoDate } from './dates';
 import type { Bill } from './document';
 
 export interface Recurrence {

@@ -8,7 +8,7 @@ const PHOTO = {
 };
 
 describe('classifyCrop', () => {
-  it.each([
+  test.each([
     { top: 0.085, expectedOutcome: 'accurate' },
     { top: 0.075, expectedOutcome: 'inaccurate' },
     { top: 0.115, expectedOutcome: 'contentLost' },

@@ -37,38 +37,38 @@ function matchRectangle({ x, y, width, height }) {
 }
 
 describe('detectPageCorners', () => {
-  it('returns the corners as fractions of the image, with a margin', () => {
+  test('returns the corners as fractions of the image, with a margin', () => {
     expect(detectPageCorners(createImage(DARK_TABLE, [PAGE]))).toEqual(matchRectangle(PAGE));
   });
 
-  it('finds a page that is darker than the table', () => {
+  test('finds a page that is darker than the table', () => {
     expect(detectPageCorners(createImage(235, [PAGE]))).toEqual(matchRectangle(PAGE));
   });
 
-  it('includes a dark header band that reaches the edges of the page', () => {
+  test('includes a dark header band that reaches the edges of the page', () => {
     const band = { ...PAGE, height: 40, level: INK };
     const image = createImage(DARK_TABLE, [PAGE, band, ...createWord(70, 78, PAPER)]);
     expect(detectPageCorners(image)).toEqual(matchRectangle(PAGE));
   });
 
-  it('includes the part of the page in a hard shadow', () => {
+  test('includes the part of the page in a hard shadow', () => {
     const shadedTable = { x: 0, y: 280, width: WIDTH, height: 120, level: DARK_TABLE / 2 };
     const shadedPaper = { ...PAGE, y: 280, height: 60, level: PAPER / 2 };
     const image = createImage(DARK_TABLE, [PAGE, shadedTable, shadedPaper]);
     expect(detectPageCorners(image)).toEqual(matchRectangle(PAGE));
   });
 
-  it('excludes a pen beside the page', () => {
+  test('excludes a pen beside the page', () => {
     const pen = { x: 272, y: 100, width: 9, height: 150, level: 180 };
     expect(detectPageCorners(createImage(DARK_TABLE, [PAGE, pen]))).toEqual(matchRectangle(PAGE));
   });
 
-  it('returns null when a word lies outside the outline', () => {
+  test('returns null when a word lies outside the outline', () => {
     const image = createImage(DARK_TABLE, [PAGE, ...createWord(70, 30, PAPER)]);
     expect(detectPageCorners(image)).toBeNull();
   });
 
-  it('returns null when a shadow dims the text of a footer band on a textured table', () => {
+  test('returns null when a shadow dims the text of a footer band on a textured table', () => {
     const shadedTableAndBand = { x: 0, y: 280, width: WIDTH, height: 120, level: 28 };
     const shadedPaper = { ...PAGE, y: 280, height: 60, level: 88 };
     const rectangles = [...createSpeckles(DARK_TABLE + 4), PAGE, shadedTableAndBand, shadedPaper];
@@ -78,26 +78,26 @@ describe('detectPageCorners', () => {
     expect(detectPageCorners(image)).toBeNull();
   });
 
-  it('returns null for a tinted box on a scanned page', () => {
+  test('returns null for a tinted box on a scanned page', () => {
     expect(detectPageCorners(createImage(255, [PAGE, ...createWord(70, 90, INK)]))).toBeNull();
   });
 
-  it('returns null when the page leaves the frame past a fold', () => {
+  test('returns null when the page leaves the frame past a fold', () => {
     const lowerPanel = { ...PAGE, y: 340, height: 60, level: 180 };
     expect(detectPageCorners(createImage(DARK_TABLE, [PAGE, lowerPanel]))).toBeNull();
   });
 
-  it('returns null for a rectangle too small to be the page', () => {
+  test('returns null for a rectangle too small to be the page', () => {
     expect(
       detectPageCorners(createImage(DARK_TABLE, [{ ...PAGE, width: 60, height: 60 }])),
     ).toBeNull();
   });
 
-  it('returns null for a uniform image', () => {
+  test('returns null for a uniform image', () => {
     expect(detectPageCorners(createImage(PAPER, []))).toBeNull();
   });
 
-  it('returns null for any image of a few pixels', () => {
+  test('returns null for any image of a few pixels', () => {
     const dimension = fc.integer({ min: 0, max: 20 });
     const bytes = fc.uint8Array({ minLength: 400, maxLength: 400 });
     fc.assert(
@@ -111,12 +111,12 @@ describe('detectPageCorners', () => {
 });
 
 describe('detectPageCorners on generated photos', () => {
-  it.each(['lightTable', 'texturedTable'])('finds the page in the scene %s', (sceneName) => {
+  test.each(['lightTable', 'texturedTable'])('finds the page in the scene %s', (sceneName) => {
     const photo = generatePhoto(sceneName, 1);
     expect(classifyCrop(photo, detectPageCorners(photo.image))).toBe('accurate');
   });
 
-  it.each([
+  test.each([
     ['on a footer band that resembles the table', 'darkTable', 270],
     ['below a fold that meets the edge of a shadow', 'recycledPaper', 100098],
     ['between a table rule and the border of the image', 'partlyOutside', 1032],
@@ -125,7 +125,7 @@ describe('detectPageCorners on generated photos', () => {
     expect(classifyCrop(photo, detectPageCorners(photo.image))).not.toBe('contentLost');
   });
 
-  it('returns null for two sheets side by side', () => {
+  test('returns null for two sheets side by side', () => {
     expect(detectPageCorners(generatePhoto('twoSheets', 1).image)).toBeNull();
   });
 });

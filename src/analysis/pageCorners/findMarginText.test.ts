@@ -6,17 +6,17 @@ const PAGE = { x: 44, y: 60, width: 212, height: 280, level: 220 };
 const OUTLINE = createRectangle(PAGE.x, PAGE.y, PAGE);
 
 describe('findMarginText', () => {
-  it('finds a faint light word on a dark background', () => {
+  test('finds a faint light word on a dark background', () => {
     const image = createImage(70, [PAGE, ...createWord(70, 346, 85)]);
     expect(findMarginText(image, OUTLINE)).toContainEqual(expect.objectContaining({ y: 347 }));
   });
 
-  it('finds a faint dark word on a light background', () => {
+  test('finds a faint dark word on a light background', () => {
     const image = createImage(200, [PAGE, ...createWord(70, 346, 185)]);
     expect(findMarginText(image, OUTLINE)).toContainEqual(expect.objectContaining({ y: 347 }));
   });
 
-  it('ignores a streak parallel to a side', () => {
+  test('ignores a streak parallel to a side', () => {
     const streak = { x: 0, y: 346, width: 300, height: 2, level: 110 };
     expect(findMarginText(createImage(70, [PAGE, streak]), OUTLINE)).toEqual([]);
   });
