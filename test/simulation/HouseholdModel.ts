@@ -127,11 +127,13 @@ export class HouseholdModel {
     this.documents.delete(id);
   }
 
-  /** `id` is a generated period. */
+  /** `id` is a generated period. A series that ends earlier keeps its end. */
   endSeriesBefore(id: string, today: string) {
     const document = this.getDocument(id);
     const dayBefore = shiftDays((document.input as BillInput).dueDate, -1);
-    this.seriesById.get(document.period!.seriesId)!.endDate = dayBefore > today ? dayBefore : today;
+    const endDate = dayBefore > today ? dayBefore : today;
+    const series = this.seriesById.get(document.period!.seriesId)!;
+    if (endDate < (series.endDate ?? NO_END)) series.endDate = endDate;
   }
 
   snoozeDocument(documentId: string, today: string) {
