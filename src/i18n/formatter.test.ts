@@ -7,6 +7,7 @@ function normalizeSpaces(text: string) {
 test.each([
   ['de-CH', 'CHF 1’840.00'],
   ['en-CH', 'CHF 1’840.00'],
+  ['it-CH', 'CHF 1’840.00'],
   ['de-DE', '1.840,00 CHF'],
   ['en-US', 'CHF 1,840.00'],
 ])('money in %s is %s', (languageTag, expectedText) => {
@@ -42,4 +43,13 @@ test.each([
   ['2028-01-01', '1 Jan 2028'],
 ])('seen from 2027, %s is %s', (date, expectedText) => {
   expect(createFormatter('en-CH').formatNearDate(date, 'short', '2027-01-09')).toBe(expectedText);
+});
+
+test.each([
+  ['fr-CH', '2027-04-01', '1er avril'],
+  ['fr-CH', '2027-04-21', '21 avril'],
+  ['it-CH', '2027-04-01', '1° aprile'],
+  ['en-CH', '2027-04-01', '1 April'],
+])('in %s, %s is %s', (languageTag, date, expectedText) => {
+  expect(createFormatter(languageTag).formatDayAndMonth(date, 'long')).toBe(expectedText);
 });

@@ -21,6 +21,10 @@ const COMMA_AFTER_ENGLISH_WEEKDAY = /^([A-Z][a-z]{2}|\w+day),(?= \d)/;
 /** A line that ends in the "6." of "6. Januar" reads as a finished sentence. */
 const SPACE_AFTER_ORDINAL_DAY = /(\d\.) /;
 
+/** Intl writes "1 avril" for "1er avril". */
+const FIRST_DAY_BY_LANGUAGE: Record<string, string> = { fr: '1er', it: '1°' };
+const FIRST_DAY = /\b1(?= )/;
+
 type DayStyle = keyof typeof DAY_STYLES;
 type MonthStyle = 'narrow' | 'short' | 'long';
 
@@ -44,6 +48,8 @@ export interface Formatter {
 
 /** Intl formats are created on first use and kept: constructing one takes milliseconds on Hermes. */
 export function createFormatter(languageTag: string): Formatter {
+  const firstDay = FIRST_DAY_BY_LANGUAGE[languageTag.slice(0, 2)] ?? '1';
+
   function defineDateFormat<Key>(
     getOptions: (key: Key) => Intl.DateTimeFormatOptions,
   ): (isoText: string, key: Key) => string {
@@ -54,6 +60,7 @@ export function createFormatter(languageTag: string): Formatter {
       getFormat(key)
         .format(new Date(isoText))
         .replace(COMMA_AFTER_ENGLISH_WEEKDAY, '$1')
+        .replace(FIRST_DAY, firstDay)
         .replace(SPACE_AFTER_ORDINAL_DAY, '$1\u00a0');
   }
 
@@ -78,6 +85,8 @@ export function createFormatter(languageTag: string): Formatter {
         style: 'currency',
         currency: 'CHF',
         currencyDisplay: 'code',
+        // By default, Italian groups only from five digits on.
+        useGrouping: true,
       }),
   );
 

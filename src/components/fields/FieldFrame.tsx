@@ -49,7 +49,9 @@ export function FieldFrame({
       {children}
       {hasError && (
         <View style={styles.errorLine}>
-          <Icon icon={CircleAlert} color="danger" size={14} />
+          <View style={styles.errorIcon}>
+            <Icon icon={CircleAlert} color="danger" size={14} />
+          </View>
           <Text role="alert" variant="caption" color="danger" style={styles.text}>
             {error}
           </Text>
@@ -70,7 +72,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.link,
   },
   labelLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  badge: { marginVertical: -3 },
-  errorLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  badge: { marginTop: -5, marginBottom: -1 },
+  errorLine: { flexDirection: 'row', gap: SPACING.xs },
+  errorIcon: { marginTop: 2 },
   text: { flex: 1 },
 }));

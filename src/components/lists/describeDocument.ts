@@ -51,6 +51,6 @@ export function describeIssuerAndDate(
   today: IsoDate,
   date: IsoDate | null = document.historyDate ?? document.targetDate,
 ): string {
-  const dateText = date && locale.formatNearDate(date, 'short', today);
+  const dateText = date && locale.formatNearDate(date, 'short', today).replaceAll(' ', '\u00a0');
   return joinParts(document.issuer, dateText) || locale.t('lists.noDate');
 }

@@ -71,9 +71,12 @@ export function PaidChart({
   );
 }
 
-const useStyles = createStyles(({ colors, tints }) => ({
+const useStyles = createStyles(({ colors, tints, scheme }) => ({
   columns: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm, marginTop: SPACING.sm },
   column: { flex: 1, gap: SPACING.sm },
-  bar: { borderRadius: RADII.page, backgroundColor: tints.bill },
+  bar: {
+    borderRadius: RADII.page,
+    backgroundColor: scheme === 'dark' ? colors.control : tints.bill,
+  },
   currentBar: { backgroundColor: colors.bill },
 }));

@@ -40,7 +40,7 @@ function RotatedImage({
   return (
     <Image
       source={uri}
-      alt={t('pages.photo')}
+      accessibilityLabel={t('pages.photo')}
       cachePolicy="memory"
       style={{
         position: 'absolute',

@@ -89,13 +89,11 @@ export function SettingsScreen(): ReactNode {
         <Section title={t('settings.privacy')}>
           <RowGroup>
             <AppLockRow />
-            <Row
-              icon={Info}
-              title={t('about.title')}
-              onPress={() => navigation.navigate('About')}
-            />
           </RowGroup>
         </Section>
+        <RowGroup>
+          <Row icon={Info} title={t('about.title')} onPress={() => navigation.navigate('About')} />
+        </RowGroup>
       </ScrollContent>
     </Screen>
   );
