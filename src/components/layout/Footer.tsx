@@ -12,18 +12,24 @@ export const DOUBLE_TAP_MILLISECONDS = 500;
 
 interface FooterProps extends Pick<ViewProps, 'children' | 'onLayout'> {
   hasBorder?: boolean;
+  /** The footer also ignores the second tap on a screen or sheet that closes above it. */
+  isCovered?: boolean;
 }
 
 /** Holds a screen's main buttons above the home indicator. */
-export function Footer({ hasBorder = false, ...props }: FooterProps): ReactNode {
+export function Footer({ hasBorder = false, isCovered = false, ...props }: FooterProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, FOOTER_PADDING);
   const [acceptsTouches, setAcceptsTouches] = useState(false);
 
   useEffect(() => {
+    if (isCovered) return;
     const timeout = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_MILLISECONDS);
-    return () => clearTimeout(timeout);
-  }, []);
+    return () => {
+      clearTimeout(timeout);
+      setAcceptsTouches(false);
+    };
+  }, [isCovered]);
 
   return (
     <View

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/metrics';
 import { Footer, FOOTER_PADDING } from './Footer';
 import { CONTENT_STYLE } from './Screen';
+import { useIsCovered } from './useIsCovered';
 
 interface FormContentProps {
   children: ReactNode;
@@ -19,6 +20,7 @@ interface FormContentProps {
 /** Keeps `footer` above the keyboard, and the focused field above `footer`. */
 export function FormContent({ children, footer, scrollRef }: FormContentProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const isCovered = useIsCovered();
   const [footerHeight, setFooterHeight] = useState(0);
   const coveredInset = Math.max(bottom - FOOTER_PADDING, 0);
   const heightAboveKeyboard = footerHeight - coveredInset;
@@ -27,7 +29,6 @@ export function FormContent({ children, footer, scrollRef }: FormContentProps): 
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={heightAboveKeyboard + SPACING.xxxl}
-
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={CONTENT_STYLE}
@@ -37,6 +38,7 @@ export function FormContent({ children, footer, scrollRef }: FormContentProps): 
       <KeyboardStickyView offset={{ opened: coveredInset }}>
         <Footer
           hasBorder
+          isCovered={isCovered}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         >
           {footer}

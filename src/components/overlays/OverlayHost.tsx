@@ -23,6 +23,11 @@ interface OverlayEntry {
 }
 
 const OverlayContext = createContext<Overlays | null>(null);
+const HasOverlayContext = createContext(false);
+
+export function useHasOverlay(): boolean {
+  return use(HasOverlayContext);
+}
 
 export function useOverlays(): Overlays {
   const overlays = use(OverlayContext);
@@ -66,7 +71,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <OverlayContext value={overlays}>
       <View collapsable={false} aria-hidden={entries.length > 0} style={styles.content}>
-        {children}
+        <HasOverlayContext value={entries.length > 0}>{children}</HasOverlayContext>
       </View>
       {entries.map(({ key, element }) => (
         <Fragment key={key}>{element}</Fragment>

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import type { DocumentRecord } from '../../actions/documents/loadDocumentRecord';
 import { Button } from '../../components/Button';
 import { ButtonRow, Footer } from '../../components/layout/Footer';
+import { useIsCovered } from '../../components/layout/useIsCovered';
 import { supportsQrBills, type CountryCode } from '../../domain/countries';
 import type { Bill } from '../../domain/document';
 import { isOpen } from '../../domain/documentStatus';
@@ -34,11 +35,12 @@ export function DetailFooter({
   const { markDone, restoreWithUndo } = useStatusActions();
   const { country } = useSettings();
   const payBill = usePayment();
+  const isCovered = useIsCovered();
   const isDocumentOpen = isOpen(document);
 
   return (
     // The key mounts a new footer when its buttons change, which makes it ignore a double tap.
-    <Footer key={String(isDocumentOpen)}>
+    <Footer key={String(isDocumentOpen)} isCovered={isCovered}>
       <ButtonRow>
         {document.type === 'bill' && isDocumentOpen && offersPayment(document, country) && (
           <Button
