@@ -45,6 +45,18 @@ test('a new slip of a recurring bill matches the period with the nearest due dat
   expect(match).toEqual(['period', 'rent_3']);
 });
 
+test('the next slip matches its period while the current one is not due yet', async () => {
+  const context = await createMonthlyBill({ ...SERIES, isPaid: false });
+  const match = await findMatch(context, { reference: 'A2', dueDate: '2027-03-05' });
+  expect(match).toEqual(['period', 'rent_1']);
+});
+
+test('a dunning letter matches the overdue period of a series with one reference', async () => {
+  const context = await createMonthlyBill({ ...SLIP, reusesPaymentSlip: true });
+  await openAppOn(context, '2027-02-20');
+  expect(await findMatch(context, { dueDate: '2027-03-02' })).toEqual(['duplicate', 'rent']);
+});
+
 test('a period that has its slip is a duplicate', async () => {
   const context = await createMonthlyBill(SERIES);
   await editDocument(context, 'rent_1', { reference: 'A2' });

@@ -18,10 +18,14 @@ export function selectBillMatch(
 ): BillMatch | null {
   const sameReference = relatedBills.filter(({ details }) => details.reference !== null);
   const candidates = sameReference.length > 0 ? sameReference : relatedBills.filter(isOpen);
-  // Without a due date to compare, a slip more likely belongs to an open period than a paid one.
-  const preferred =
-    dueDate === null && candidates.some(isOpen) ? candidates.filter(isOpen) : candidates;
-  const bill = minBy(preferred, ({ details }) =>
+  const preferred = [
+    candidates.filter(({ details }) => details.dueDate === dueDate),
+    // A dunning letter repeats the reference of an overdue bill with a later date.
+    sameReference.filter(({ status }) => status === 'expired'),
+    // Without a due date to compare, a slip more likely belongs to an open period than a paid one.
+    dueDate === null ? candidates.filter(isOpen) : [],
+  ].find((bills) => bills.length > 0);
+  const bill = minBy(preferred ?? candidates, ({ details }) =>
     Math.abs(countDaysBetween(details.dueDate, dueDate ?? today)),
   );
   if (!bill) return null;

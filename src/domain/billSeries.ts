@@ -94,9 +94,10 @@ export function listExpectedPeriods(
   const horizon = addDays(today, getLeadDayCount(series));
   const fixedPeriods = storedPeriods.filter((period) => !isManagedPeriod(series, period));
   const fixedIndexes = new Set(fixedPeriods.map(({ periodIndex }) => periodIndex));
-  let hasPeriodAhead = fixedPeriods.some(
-    ({ status, dueDate }) => status === 'active' && dueDate > today,
-  );
+  // A series with changing slips always has a period that the next slip can fill in.
+  let hasPeriodAhead =
+    series.reusesPaymentSlip &&
+    fixedPeriods.some(({ status, dueDate }) => status === 'active' && dueDate > today);
 
   const expectedPeriods: ScheduledPeriod[] = [];
   for (const period of generatePeriods(series, series.templateIndex)) {

@@ -3,7 +3,15 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { DateTime } from 'luxon';
 
 import { calculateContractPeriod } from './contractPeriods';
-import { addMonths, advanceTimestamp, createLocalDateTime, toIsoDate, toTimestamp } from './dates';
+import {
+  addDays,
+  addMonths,
+  advanceTimestamp,
+  createLocalDateTime,
+  getEarlierDate,
+  toIsoDate,
+  toTimestamp,
+} from './dates';
 import type { Bill, Contract, ContractTerms, Document, DocumentBase, Warranty } from './document';
 import type { BillInput, ContractInput, DocumentInput, WarrantyInput } from './documentInput';
 import { hasDatePassed, isMarkedPaid } from './documentStatus';
@@ -111,12 +119,18 @@ function buildContract(input: ContractInput, options: BuildOptions): Contract {
   }
 
   const today = toIsoDate(options.now);
+  const decisionDate = base.closedDate ?? today;
+  // A cancellation can be recorded after the deadline that its notice met.
+  const noticeDate =
+    previous?.outcome === 'cancelled'
+      ? getEarlierDate(decisionDate, addDays(previous.cancelDeadline, -1))
+      : decisionDate;
   return {
     ...base,
     type: 'contract',
     details: {
       ...terms,
-      ...calculateContractPeriod(terms, base.closedDate ?? today),
+      ...calculateContractPeriod(terms, noticeDate),
       outcome: previous?.outcome ?? 'pending',
       trackedSince: today,
       keptDeadline: null,

@@ -111,15 +111,25 @@ export function listPassedDeadlines(
   return deadlines;
 }
 
-/** The period whose deadline passed last, unless the user answered that deadline with "Kept". */
+/** True while notice is still possible for a deadline that the user answered with "Kept". */
+export function isKeptAhead({ keptDeadline }: ContractDetails, today: IsoDate): boolean {
+  return keptDeadline !== null && keptDeadline > today;
+}
+
+/**
+ * The period whose deadline passed last, unless the user answered that deadline with "Kept". A
+ * deadline up to `trackedSince` counts only while its period still runs.
+ */
 export function findMissedPeriod(details: ContractDetails, today: IsoDate): ContractPeriod | null {
   if (!isRenewing(details)) return null;
   const deadline = listPassedDeadlines(
     details,
-    details.keptDeadline ?? details.trackedSince,
+    details.keptDeadline ?? details.startDate,
     today,
   ).at(-1);
-  return deadline ? calculateContractPeriod(details, addDays(deadline, -1)) : null;
+  if (!deadline) return null;
+  const period = calculateContractPeriod(details, addDays(deadline, -1));
+  return deadline > details.trackedSince || period.nextEndDate > today ? period : null;
 }
 
 /** The first day of the term that runs on `today`. */

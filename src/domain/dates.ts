@@ -74,6 +74,10 @@ export function isDateInRange(date: IsoDate): boolean {
   return date >= MIN_DATE && date <= MAX_DATE;
 }
 
+export function getEarlierDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first < second ? first : second;
+}
+
 export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
   return first > second ? first : second;
 }

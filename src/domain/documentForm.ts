@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit/object/pick';
 import { getSlipAnswer, type BillSeries, type IntervalMonths } from './billSeries';
 import { getFormEndDate } from './billSeriesChanges';
 import { pickContractTerms } from './buildDocument';
+import { getLastNoticeDate } from './contractPeriods';
 import { getDefaultCurrency, getDefaultWarrantyMonths } from './countries';
 import type { IsoDate } from './dates';
 import type { Bill, Contract, Document, DocumentType, NoticeUnit } from './document';
@@ -25,6 +26,8 @@ export interface FormValues {
   reminderOffsets: number[] | null;
   /** True when "on the day" must not be added, as after the user has changed the offsets. */
   keepsOffsets: boolean;
+  /** The last notice date that the user answered with "Kept", which needs no reminder. */
+  keptNoticeDate: IsoDate | null;
 
   amount: string;
   currency: Currency;
@@ -66,6 +69,7 @@ export function createEmptyForm({ country }: Pick<Settings, 'country'>): FormVal
     notes: '',
     reminderOffsets: null,
     keepsOffsets: false,
+    keptNoticeDate: null,
     amount: '',
     currency: getDefaultCurrency(country),
     dueDate: null,
@@ -140,12 +144,13 @@ function toDetailValues(document: Document, series: BillSeries | null): Partial<
         overriddenEndDate: endOverridden ? endDate : null,
       };
     }
-    case 'contract':
-      // The form counts down to a deadline that "Kept" has answered, which needs no reminder.
+    case 'contract': {
+      const { keptDeadline } = document.details;
       return {
         ...toContractValues(document),
-        keepsOffsets: document.details.keptDeadline !== null,
+        keptNoticeDate: keptDeadline && getLastNoticeDate(keptDeadline),
       };
+    }
     case 'other':
       return document.details;
   }

@@ -80,6 +80,7 @@ export function resolveReminders(
   if (offsets.some(isAhead)) return { offsets, notice: null };
   // An automatic payment is done from the start of its due date, so it cannot remind on that day.
   const canRemindOnTheDay = isAhead(0) && !(values.type === 'bill' && values.isPaidAutomatically);
-  if (values.keepsOffsets || !canRemindOnTheDay) return { offsets, notice: 'allPast' };
+  if (values.keepsOffsets || targetDate === values.keptNoticeDate || !canRemindOnTheDay)
+    return { offsets, notice: 'allPast' };
   return { offsets: [...offsets, 0].slice(-MAX_OFFSET_COUNT), notice: 'onTheDayAdded' };
 }

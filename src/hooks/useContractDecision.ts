@@ -8,9 +8,11 @@ import {
   calculateContractPeriod,
   findMissedPeriod,
   getLastDay,
+  getLastNoticeDate,
+  isKeptAhead,
   isRenewing,
 } from '../domain/contractPeriods';
-import type { Contract, ContractPeriod } from '../domain/document';
+import type { Contract, ContractDetails, ContractPeriod } from '../domain/document';
 import type { ContractDecision } from '../domain/statusTransitions';
 import { useLocale } from '../i18n/useLocale';
 import { useToday } from './appState';
@@ -25,6 +27,13 @@ export function useContractDecision(): (
 
   function describeEnd(period: ContractPeriod): string {
     return t('status.decision.runsUntil', { date: formatDate(getLastDay(period), 'long') });
+  }
+
+  function describeKeeping(details: ContractDetails): string {
+    if (!isRenewing(details)) return t('status.decision.movesToHistory');
+    if (!isKeptAhead(details, today)) return t('status.decision.remindAgain');
+    const date = formatDate(getLastNoticeDate(details.cancelDeadline), 'long');
+    return t('status.decision.keptAgain', { date });
   }
 
   return ({ title, details }) => {
@@ -51,9 +60,7 @@ export function useContractDecision(): (
         icon: Repeat,
         tone: 'success',
         title: t('lists.status.kept'),
-        subtitle: t(
-          isRenewing(details) ? 'status.decision.remindAgain' : 'status.decision.movesToHistory',
-        ),
+        subtitle: describeKeeping(details),
       },
       isRenewing(details) && {
         value: 'keptWithoutReminders',

@@ -27,11 +27,10 @@ export function useNotificationResponses(waitUntilReady: () => Promise<void>): v
       response,
     );
     dismissOverlays();
-    navigation.dispatch(
-      documentId === null
-        ? StackActions.popTo('Tabs', { screen: 'Upcoming' })
-        : StackActions.push('Detail', { documentId }),
-    );
+    // Returning to Upcoming would drop a file that is being read.
+    const isAnalyzing = navigation.getState()?.routes.some(({ name }) => name === 'Analysis');
+    if (documentId !== null) navigation.dispatch(StackActions.push('Detail', { documentId }));
+    else if (!isAnalyzing) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Upcoming' }));
     offerUndo(statusChange, 'paid');
     if (isSnoozed) showToast({ message: t('shell.snoozed') });
   }

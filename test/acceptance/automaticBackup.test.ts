@@ -29,6 +29,18 @@ describe('a weekly backup', () => {
     expect(services.backupDirectory.getFiles().size).toBe(2);
   });
 
+  test('runs when it is chosen right after an export', async () => {
+    const services = await launchApp({ documents: [createBillInput()] });
+    await openTab('Settings');
+    await pressButton('Export');
+    await pressButton('Save to a folder');
+
+    await pressButton('Backed up today');
+    await selectRadio('Weekly');
+
+    expect(services.backupDirectory.getFiles().size).toBe(1);
+  });
+
   test('to an unavailable directory warns in Upcoming and Settings, and keeps the last date', async () => {
     const services = await launchApp({ documents: [createBillInput()] });
     await selectWeeklyBackup();
@@ -39,7 +51,7 @@ describe('a weekly backup', () => {
     expect(screen.getByText('The backup didn’t work')).toBeVisible();
 
     await openTab('Settings');
-    expect(getRowValue('The backup didn’t work')).toBe('Backed up 8 days ago');
+    expect(getRowValue('The backup didn’t work')).toBe('Last successful backup: 8 days ago');
   });
 
   test('is not switched on with a directory that cannot be written', async () => {

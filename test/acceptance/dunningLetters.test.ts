@@ -12,6 +12,7 @@ import {
   leaveAndReturn,
   listRows,
   pressButton,
+  restartApp,
   swipeRow,
 } from './support';
 
@@ -71,6 +72,35 @@ describe('a dunning letter', () => {
     await pressButton('Back');
 
     expect(listRows()).toEqual(['Electricity, CHF 140.50, Due 19 Jan, in 10 days, Bill']);
+  });
+
+  test('"Update it" reopens an archived bill', async () => {
+    const services = await launchApp({ documents: [createQrBillInput()] });
+    await pressButton('Electricity');
+    await pressButton('More actions');
+    await pressButton('Archive');
+    await restartApp(services);
+    await importDunningLetter(services);
+
+    await pressButton('Update it');
+    await pressButton('Save');
+
+    expect(getButton('Pay')).toBeVisible();
+  });
+
+  test('"Update it" asks to pay a bill whose automatic payment failed', async () => {
+    const bill = createQrBillInput({
+      dueDate: '2027-01-02',
+      intervalMonths: 12,
+      reusesPaymentSlip: false,
+      isPaidAutomatically: true,
+    });
+    await importDunningLetter(await launchApp({ documents: [bill] }));
+
+    await pressButton('Update it');
+    await pressButton('Save');
+
+    expect(getButton('Pay')).toBeVisible();
   });
 
   test('Save without a choice adds a second bill', async () => {

@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBillInput } from '../factories';
+import { createFakeImage } from '../fakes/fakeFiles';
 import {
+  advanceTimers,
   BILL_PDF,
+  createQrBillInput,
   enterManually,
   getButton,
   getTitle,
@@ -39,6 +42,21 @@ describe('while a bill is being edited', () => {
     expect(screen.getByText('Paid on 9 January 2027')).toBeVisible();
   });
 
+  test('a page that a dunning letter adds survives Save', async () => {
+    const { incomingFiles } = await launchApp({
+      documents: [{ ...createQrBillInput(), files: [BILL_PDF] }],
+    });
+    await startEditing();
+
+    await sendSystemEvent(() => incomingFiles.sendFiles([BILL_PDF]));
+    await pressButton('Update it');
+    await pressButton('Save');
+    await pressButton('Back');
+    await pressButton('Save');
+
+    expect(getButton('Page 2 of 2')).toBeVisible();
+  });
+
   test('its pages survive "Replace all" followed by Save', async () => {
     const { sharing, incomingFiles } = await launchApp({
       documents: [{ ...createBillInput(), files: [BILL_PDF] }],
@@ -60,7 +78,7 @@ describe('while a bill is being edited', () => {
   });
 });
 
-describe('while scanned pages are being read', () => {
+describe('while pages are being read', () => {
   async function launchWithSlowRecognizer() {
     const services = await launchApp({ documents: [createBillInput()] });
     const recognition = Promise.withResolvers();
@@ -70,7 +88,7 @@ describe('while scanned pages are being read', () => {
     return { ...services, finishReading };
   }
 
-  test('closing asks before it discards them', async () => {
+  test('closing asks before it discards a scan', async () => {
     await launchWithSlowRecognizer();
     await openScanner();
     await pressButton('Done');
@@ -78,6 +96,19 @@ describe('while scanned pages are being read', () => {
     await pressButton('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+
+  test('a tap on a combined notification does not drop a shared file', async () => {
+    const { incomingFiles, notificationScheduler, finishReading } =
+      await launchWithSlowRecognizer();
+    await sendSystemEvent(() => incomingFiles.sendFiles([createFakeImage()]));
+
+    await sendSystemEvent(() =>
+      notificationScheduler.sendResponse({ action: 'open', documentIds: ['a', 'b'] }),
+    );
+    await finishReading();
+
+    expect(getButton('Save')).toBeVisible();
   });
 
   test('a document that a notification opens stays open when reading ends', async () => {
@@ -97,9 +128,17 @@ describe('while scanned pages are being read', () => {
   });
 });
 
-test('the second tap of a double tap on Save does not reach "Mark done"', async () => {
+test.each([
+  ['Save of a new bill', []],
+  ['Save of an edit', ['Edit', 'Save']],
+  ['Cancel in a dialog', ['More actions', 'Delete', 'Cancel']],
+])('the second tap of a double tap on %s does not reach "Mark done"', async (_, buttonNames) => {
   await importFile(await launchApp(), BILL_PDF);
   await pressButton('Save');
+  for (const name of buttonNames) {
+    await advanceTimers(1000);
+    await pressButton(name);
+  }
 
   await fireEvent.press(getButton('Mark done'));
   await waitUntilIdle();

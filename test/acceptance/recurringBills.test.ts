@@ -144,7 +144,7 @@ describe('an edit of one period', () => {
 describe('the payment slip', () => {
   async function paySecondPeriod(reusesPaymentSlip) {
     const services = await launchWithRent({ reusesPaymentSlip });
-    await swipeRow('Rent', 'Mark done');
+    await swipeRow(/^Rent.*20 Jan/, 'Mark done');
     await pressButton('Rent');
     await pressButton('Pay');
     return services;
@@ -189,7 +189,6 @@ describe('the payment slip', () => {
 
   test('that is added as a new document offers to fill in its period', async () => {
     const services = await launchWithRent({ reusesPaymentSlip: false });
-    await swipeRow('Rent', 'Mark done');
     await importFile(services, FEBRUARY_SLIP);
     expect(screen.getByText('Is this the slip for 20 February?')).toBeVisible();
 
@@ -198,7 +197,7 @@ describe('the payment slip', () => {
     expect(getRowValue('QR reference')).toBe(FEBRUARY_REFERENCE);
 
     await pressButton('Back');
-    expect(listDueDates()).toEqual(['20 Feb']);
+    expect(listDueDates()).toEqual(['20 Jan', '20 Feb', '20 Mar']);
   });
 });
 

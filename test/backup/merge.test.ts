@@ -187,6 +187,14 @@ describe('deadline events', () => {
     expect(await listOutcomes(local)).toEqual([]);
   });
 
+  test('a cancellation that was recorded late still answers its deadline', async () => {
+    await openAppOn(local, '2027-02-10');
+    await openAppOn(remote, '2027-02-10');
+    await decideContract(local, 'contract', 'cancelledEarlier');
+    await mergeInto(local, remote);
+    expect(await listOutcomes(local)).toEqual([]);
+  });
+
   test('a deadline is no longer missed when the other phone cancelled in time', async () => {
     await decideContract(remote, 'contract', 'cancelled');
     await openAppOn(local, '2027-02-10');

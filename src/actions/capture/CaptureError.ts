@@ -1,5 +1,10 @@
 type CaptureErrorCode =
-  'fileEmpty' | 'fileTooLarge' | 'fileTypeUnsupported' | 'imageUnreadable' | 'tooManyPages';
+  | 'fileEmpty'
+  | 'fileTooLarge'
+  | 'fileTypeUnsupported'
+  | 'imageUnreadable'
+  | 'tooManyFiles'
+  | 'tooManyPages';
 
 /** The reason why picked files cannot become pages. Screens translate `code`. */
 export class CaptureError extends Error {

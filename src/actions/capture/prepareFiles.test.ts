@@ -35,7 +35,7 @@ describe.each([
   ['fileTooLarge', [createFakePdf([{}], { byteCount: MAX_FILE_BYTES + 1 })]],
   ['fileTypeUnsupported', [createTextFile('letter.pdf', 'Plain text')]],
   ['imageUnreadable', [createDamagedFile('jpg')]],
-  ['tooManyPages', Array(10).fill(createFakeImage())],
+  ['tooManyFiles', Array(10).fill(createFakeImage())],
   ['tooManyPages', [createFakePdf(Array(10).fill({}))]],
 ])('a refusal with %s (%#)', (code, files) => {
   test('names the file', async () => {

@@ -1,4 +1,4 @@
-import { listPages, MAX_FILE_BYTES } from '../../domain/attachments';
+import { listPages, MAX_FILE_BYTES, MAX_PAGE_COUNT } from '../../domain/attachments';
 import type { PickedFile } from '../../services/capture';
 import type { ActionContext } from '../ActionContext';
 import { detectFileFormat } from '../files/detectFileFormat';
@@ -66,7 +66,8 @@ export async function prepareFiles(
   const prepared: PreparedFiles = { files: [], notices: [] };
   try {
     const excessFile = pickedFiles[maxPageCount];
-    if (excessFile) throw new CaptureError('tooManyPages', excessFile.name);
+    const excessCode = pickedFiles.length > MAX_PAGE_COUNT ? 'tooManyFiles' : 'tooManyPages';
+    if (excessFile) throw new CaptureError(excessCode, excessFile.name);
     const formats = await Promise.all(pickedFiles.map((file) => checkFile(context, file)));
 
     for (const [fileIndex, pickedFile] of pickedFiles.entries()) {

@@ -6,7 +6,7 @@ import {
   openAppOn,
 } from '../../../test/testContext';
 import { listDeadlineEvents } from '../../database/deadlineEvents';
-import { decideContract, undoStatusChange } from './changeStatus';
+import { decideContract, restoreDocument, undoStatusChange } from './changeStatus';
 
 /** The contract renews on 2027-05-01, and its deadline passed on 2027-02-01. */
 async function cancelAfterDeadline() {
@@ -35,6 +35,19 @@ test('undoing that cancellation records the deadline as missed again', async () 
   expect(await listEvents()).toMatchObject([{ deadlineDate: '2027-02-01', outcome: 'missed' }]);
 });
 
+test('correcting the terms after that cancellation keeps its end', async () => {
+  const { context, id } = await cancelAfterDeadline();
+  await editDocument(context, id, { minTermMonths: 24 });
+  expect(await loadDocument(context, id)).toMatchObject({ details: { nextEndDate: '2027-05-01' } });
+});
+
+test('that cancellation can be recorded again after Restore', async () => {
+  const { context, id } = await cancelAfterDeadline();
+  await restoreDocument(context, id);
+  await decideContract(context, id, 'cancelledEarlier');
+  expect(await loadDocument(context, id)).toMatchObject({ details: { nextEndDate: '2027-05-01' } });
+});
+
 test('cancelling after "Kept" ends the contract on the earliest possible date', async () => {
   const { context, id } = await createContextWith(createContractInput());
   await decideContract(context, id, 'kept');
@@ -48,4 +61,12 @@ test('editing a kept contract adds no reminder for the answered deadline', async
   await openAppOn(context, '2027-01-20');
   await editDocument(context, id, { notes: 'Locker 12' });
   expect(await loadDocument(context, id)).toMatchObject({ reminderOffsets: [60, 14] });
+});
+
+test('a later deadline of a kept contract gets "on the day" when its reminders are past', async () => {
+  const { context, id } = await createContextWith(createContractInput());
+  await decideContract(context, id, 'kept');
+  await openAppOn(context, '2027-10-25');
+  await editDocument(context, id, { noticeValue: 6 });
+  expect(await loadDocument(context, id)).toMatchObject({ reminderOffsets: [60, 14, 0] });
 });

@@ -12,6 +12,7 @@ import { buildDocument, type DocumentOrigin } from '../../domain/buildDocument';
 import { toTimestamp } from '../../domain/dates';
 import type { OcrResult } from '../../domain/document';
 import { documentInputSchema, type DocumentInput } from '../../domain/documentInput';
+import { toRestored } from '../../domain/statusTransitions';
 import type { ActionContext } from '../ActionContext';
 import { deleteUnreferencedFiles, storeStagedFiles } from '../files/attachmentFiles';
 import { reconcileNotifications } from '../notifications/reconcileNotifications';
@@ -25,11 +26,14 @@ export interface SaveRequest {
   origin: DocumentOrigin;
   files: readonly LocatedFile[];
   recognizedText: Pick<OcrResult, 'text' | 'lang'> | null;
+  /** Takes a done or archived document out of History first. */
+  restoresDocument?: boolean;
 }
 
 async function writeRequest(session: Session, request: SaveRequest, now: DateTime): Promise<void> {
   const { id, input, origin, files, recognizedText } = request;
-  const previous = await findDocument(session, id);
+  const stored = await findDocument(session, id);
+  const previous = stored && request.restoresDocument ? toRestored(stored, now) : stored;
   const { defaultOffsets } = await getSettings(session);
   const document = buildDocument(input, { id, origin, previous, defaultOffsets, now });
   await storeWithRecurrence(session, { previous, document, input }, now);

@@ -1,4 +1,6 @@
+import { difference } from 'es-toolkit/array/difference';
 import { union } from 'es-toolkit/array/union';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { pick } from 'es-toolkit/object/pick';
 import { nanoid } from 'nanoid';
 
@@ -6,8 +8,11 @@ import { findOcrResult } from '../../database/ocrResults';
 import { MANUAL_ORIGIN } from '../../domain/buildDocument';
 import type { DocumentType } from '../../domain/document';
 import { createEmptyForm, toFormValues, type FormValues } from '../../domain/documentForm';
+import { isOpen } from '../../domain/documentStatus';
 import { normalizePaymentCode } from '../../domain/paymentCodes';
+import { toRestored } from '../../domain/statusTransitions';
 import type { ActionContext } from '../ActionContext';
+import type { DraftFile } from '../capture/draftFiles';
 import type { PreparedFiles } from '../capture/prepareFiles';
 import { loadDocumentRecord, type DocumentRecord } from '../documents/loadDocumentRecord';
 import { loadSettings } from '../loadSettings';
@@ -40,7 +45,7 @@ async function createDraft(
   };
 }
 
-async function loadPages(
+export async function loadPages(
   context: ActionContext,
   { document, files }: DocumentRecord,
 ): Promise<Pick<Draft, 'files' | 'textLanguage'>> {
@@ -94,8 +99,10 @@ function listSlipFields(values: FormValues): (keyof FormValues)[] {
   return values.amount ? [...filledFields, 'currency'] : filledFields;
 }
 
-/** A slip with a new amount or date is a new demand, so it reopens a paid bill. */
-function listUpdateNotices(saved: Partial<FormValues>, slip: FormValues): UpdateNotice[] {
+/** A slip with a new amount or date is a new demand, so it reopens a paid or archived bill. */
+function listUpdateNotices({ document, series }: DocumentRecord, slip: FormValues): UpdateNotice[] {
+  const saved = toFormValues(document, series);
+
   function isChanged(field: 'iban' | 'amount' | 'dueDate'): boolean {
     const [before, after] = [saved[field], slip[field]];
     return Boolean(before && after && normalizePaymentCode(before) !== normalizePaymentCode(after));
@@ -103,7 +110,8 @@ function listUpdateNotices(saved: Partial<FormValues>, slip: FormValues): Update
 
   const notices: UpdateNotice[] = [];
   if (isChanged('iban')) notices.push('accountChanged');
-  if (saved.isPaid && (isChanged('amount') || isChanged('dueDate'))) notices.push('billReopened');
+  if (!isOpen(document) && (isChanged('amount') || isChanged('dueDate')))
+    notices.push('billReopened');
   return notices;
 }
 
@@ -116,18 +124,19 @@ export async function createUpdateDraft(
 ): Promise<Draft> {
   const record = await loadDocumentRecord(context, billId);
   if (!record) throw new Error(`No document has billId ${billId}`);
-  const edit = await createEditDraft(context, record);
+  const notices = listUpdateNotices(record, item.values);
+  const document = notices.includes('billReopened')
+    ? toRestored(record.document, context.services.clock.getNow())
+    : record.document;
+  const edit = await createEditDraft(context, { ...record, document });
 
   const slipFields = listSlipFields(item.values);
-  const saved = toFormValues(record.document, record.series);
-  const notices = listUpdateNotices(saved, item.values);
   const items = edit.items.map((editItem) => ({
     ...editItem,
     values: {
       ...editItem.values,
       ...pick(item.values, slipFields),
-      notes: [saved.notes, item.values.notes].filter(Boolean).join('\n'),
-      isPaid: editItem.values.isPaid && !notices.includes('billReopened'),
+      notes: [document.notes, item.values.notes].filter(Boolean).join('\n'),
     },
     sources: pick(item.sources, slipFields),
   }));
@@ -146,4 +155,17 @@ export async function createUpdateDraft(
 export function appendCapture(draft: Draft, { files, notices }: PreparedFiles): Draft {
   const pdfNotices = notices.filter((notice) => notice.startsWith('pdf'));
   return { ...draft, files: [...draft.files, ...files], notices: union(draft.notices, pdfNotices) };
+}
+
+/** Repeats in `draft` the change of its stored document from `previousUris` to `storedFiles`. */
+export function applyStoredFiles(
+  draft: Draft,
+  previousUris: readonly string[],
+  storedFiles: readonly DraftFile[],
+): Draft {
+  const getUri = ({ localUri }: DraftFile): string => localUri;
+  const removedUris = difference(previousUris, storedFiles.map(getUri));
+  const keptFiles = draft.files.filter(({ localUri }) => !removedUris.includes(localUri));
+  const addedFiles = storedFiles.filter(({ localUri }) => !previousUris.includes(localUri));
+  return { ...draft, files: unionBy(keptFiles, addedFiles, getUri) };
 }

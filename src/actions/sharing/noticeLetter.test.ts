@@ -7,6 +7,7 @@ import {
 } from '../../../test/testContext';
 import { HEALTH_INSURANCE_TERMS } from '../../domain/contractPeriods';
 import { getLocale } from '../../i18n/locale';
+import { decideContract } from '../documents/changeStatus';
 import { loadSettings } from '../loadSettings';
 import { createLetterPdf, proposeLetterText, rememberParties } from './noticeLetter';
 
@@ -19,11 +20,18 @@ const PARTIES = {
 
 async function proposeText(input, locale = ENGLISH) {
   const { context, id } = await createContextWith(createContractInput(input));
-  return proposeLetterText(locale, await loadDocument(context, id));
+  return proposeLetterText(locale, await loadDocument(context, id), '2027-01-09');
 }
 
 test('cancels as of the last day or the next possible date', async () => {
   expect((await proposeText({})).body).toMatch(/as of 30\sApril\s2027 or the next possible date/);
+});
+
+test('names the earliest end, also after "Kept"', async () => {
+  const { context, id } = await createContextWith(createContractInput());
+  await decideContract(context, id, 'kept');
+  const { body } = proposeLetterText(ENGLISH, await loadDocument(context, id), '2027-01-09');
+  expect(body).toMatch(/as of 30\sApril\s2027/);
 });
 
 test('writes in the chosen language', async () => {

@@ -1,7 +1,7 @@
 import { findDocument } from '../../database/readDocuments';
 import { writeSettings } from '../../database/settings';
-import { getLastDay } from '../../domain/contractPeriods';
-import { advanceTimestamp, toIsoDate } from '../../domain/dates';
+import { calculateContractPeriod, getLastDay } from '../../domain/contractPeriods';
+import { advanceTimestamp, toIsoDate, type IsoDate } from '../../domain/dates';
 import type { Contract } from '../../domain/document';
 import type { Locale } from '../../i18n/locale';
 import { getToday, type ActionContext } from '../ActionContext';
@@ -25,9 +25,10 @@ export type NoticeLetter = LetterParties & LetterText;
 export function proposeLetterText(
   { t, formatDate }: Locale,
   { title, details }: Contract,
+  today: IsoDate,
 ): LetterText {
   const template = details.isHealthInsuranceCH ? 'healthInsurance' : 'contract';
-  const date = formatDate(getLastDay(details), 'long');
+  const date = formatDate(getLastDay(calculateContractPeriod(details, today)), 'long');
   const paragraphs = [
     t('letter.salutation'),
     t(`letter.${template}.notice`, { date }),

@@ -1,10 +1,10 @@
-import { and, eq, exists, lt, ne, or } from 'drizzle-orm';
+import { and, eq, exists, lt, lte, ne, or } from 'drizzle-orm';
 import { nanoid } from 'nanoid';
 
 import type { Attachment } from '../../domain/attachments';
 import { insertRows, isOneOf } from '../bulkStatements';
 import type { Session } from '../openDatabase';
-import { billSeries } from '../schema/details';
+import { billSeries, contractDetails } from '../schema/details';
 import { attachments, deadlineEvents, documents, ocrResults } from '../schema/documents';
 
 /** Cascades to every table except the settings. */
@@ -38,17 +38,22 @@ export async function insertAttachments(
 
 /**
  * Deletes the events that a merged document contradicts: it is no longer a contract, or one phone
- * closed it before the deadline that the other phone recorded as missed.
+ * closed or cancelled it before the deadline that the other phone recorded as missed.
  */
 export async function deleteContradictedEvents(session: Session): Promise<void> {
+  const wasCancelledInTime = and(
+    eq(contractDetails.outcome, 'cancelled'),
+    lte(contractDetails.cancelDeadline, deadlineEvents.deadlineDate),
+  );
   const wasClosedInTime = and(
     eq(deadlineEvents.outcome, 'missed'),
-    lt(documents.closedDate, deadlineEvents.deadlineDate),
+    or(lt(documents.closedDate, deadlineEvents.deadlineDate), wasCancelledInTime),
   );
   const isOwner = eq(documents.id, deadlineEvents.documentId);
   const contradictingDocuments = session
     .select({ id: documents.id })
     .from(documents)
+    .leftJoin(contractDetails, eq(contractDetails.documentId, documents.id))
     .where(and(isOwner, or(ne(documents.type, 'contract'), wasClosedInTime)));
   await session.delete(deadlineEvents).where(exists(contradictingDocuments));
 }

@@ -33,7 +33,7 @@ export function BackupScreen(): ReactNode {
     if (mode === 'manual') return updateSettings({ backupMode: mode, hasBackupFailed: false });
     if (backupDirectoryName === null && !(await chooseDirectory())) return;
     await updateSettings({ backupMode: mode });
-    await runAutomaticBackup(context);
+    await (backupMode === 'manual' ? runBackup() : runAutomaticBackup(context));
   }
 
   async function runBackup(): Promise<void> {
@@ -42,7 +42,7 @@ export function BackupScreen(): ReactNode {
       await backUpNow(context);
       showToast({ message: t('backup.export.saved') });
     } catch {
-      showToast({ message: t('backup.failedMessage') });
+      showToast({ message: t('backup.failedTitle') });
     } finally {
       setIsBackingUp(false);
     }

@@ -24,7 +24,7 @@ export function BackupStatusRow({ onPress }: { onPress?: () => void }): ReactNod
         icon={TriangleAlert}
         tone="warning"
         title={t('backup.failedTitle')}
-        subtitle={title}
+        subtitle={age ? t(`backup.lastSuccess.${age.key}`, { count: age.count }) : title}
         onPress={onPress}
       />
     );

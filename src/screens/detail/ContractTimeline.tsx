@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { calculateTermStart, getLastDay, isRenewing } from '../../domain/contractPeriods';
-import { addDays, isWeekend } from '../../domain/dates';
+import { addDays, getEarlierDate, isWeekend } from '../../domain/dates';
 import type { Contract } from '../../domain/document';
 import { getTarget, isOpen } from '../../domain/documentStatus';
 import { useToday } from '../../hooks/appState';
@@ -20,7 +20,10 @@ export function ContractTimeline({ contract }: { contract: Contract }): ReactNod
   const target = getTarget(contract, today);
   const noticeDate =
     isOpen(contract) && target?.kind === 'cancelDeadline' ? target.date : undefined;
-  const termStart = calculateTermStart(details, closedDate ?? today);
+  const termStart = calculateTermStart(
+    details,
+    getEarlierDate(closedDate ?? today, getLastDay(details)),
+  );
   const lastCalendarDay = addDays(details.cancelDeadline, -1);
   const renewsForFixedTerm = details.renewalMonths > 1 && details.outcome !== 'cancelled';
   const endKey =

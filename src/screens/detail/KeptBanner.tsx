@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 
 import { reconsiderContract } from '../../actions/documents/changeStatus';
 import { Banner } from '../../components/Banner';
-import { calculateContractPeriod, getLastNoticeDate } from '../../domain/contractPeriods';
+import {
+  calculateContractPeriod,
+  getLastNoticeDate,
+  isKeptAhead,
+} from '../../domain/contractPeriods';
 import type { Contract } from '../../domain/document';
 import { useActionContext, useToday } from '../../hooks/appState';
 import { useLocale } from '../../i18n/useLocale';
 
-/** Shown while notice is still possible for a deadline that the user answered with "Kept". */
 export function KeptBanner({
   contract: { id, status, details },
 }: {
@@ -17,8 +20,7 @@ export function KeptBanner({
   const { t, formatNearDate } = useLocale();
   const context = useActionContext();
   const today = useToday();
-  if (status !== 'active' || details.keptDeadline === null || details.keptDeadline <= today)
-    return null;
+  if (status !== 'active' || !isKeptAhead(details, today)) return null;
 
   const noticeDate = getLastNoticeDate(calculateContractPeriod(details, today).cancelDeadline);
   return (

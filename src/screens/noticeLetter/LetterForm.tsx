@@ -21,20 +21,20 @@ import { TextField, type TextFieldProps } from '../../components/fields/TextFiel
 import { ButtonRow } from '../../components/layout/Footer';
 import { FormContent } from '../../components/layout/FormContent';
 import { Footnote, Section } from '../../components/layout/Section';
-import { getLastNoticeDate } from '../../domain/contractPeriods';
+import { calculateContractPeriod, getLastNoticeDate } from '../../domain/contractPeriods';
 import type { Contract } from '../../domain/document';
 import { LANGUAGES, type Language } from '../../domain/settings';
-import { useActionContext, useSettings } from '../../hooks/appState';
+import { useActionContext, useSettings, useToday } from '../../hooks/appState';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { getLocale } from '../../i18n/locale';
 import { LANGUAGE_NAMES } from '../../i18n/translator';
 import { useLocale } from '../../i18n/useLocale';
-import { KeptBanner } from '../detail/KeptBanner';
 
 export function LetterForm({ contract }: { contract: Contract }): ReactNode {
   const { t, formatDate } = useLocale();
   const context = useActionContext();
   const settings = useSettings();
+  const today = useToday();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [language, setLanguage] = useState(settings.language);
   const [parties, setParties] = useState<LetterParties>({
@@ -49,7 +49,8 @@ export function LetterForm({ contract }: { contract: Contract }): ReactNode {
   useDiscardGuard(!isEqual(lastSent, { parties, editedTexts }));
 
   const letterLocale = getLocale({ language, country: settings.country });
-  const text = editedTexts[language] ?? proposeLetterText(letterLocale, contract);
+  const text = editedTexts[language] ?? proposeLetterText(letterLocale, contract, today);
+  const { cancelDeadline } = calculateContractPeriod(contract.details, today);
   const { printer, sharing } = context.services;
 
   async function sendLetter(sendPdf: (uri: string) => Promise<void>): Promise<void> {
@@ -107,7 +108,6 @@ export function LetterForm({ contract }: { contract: Contract }): ReactNode {
         title={t('letter.noAdviceTitle')}
         message={t('letter.noAdviceMessage')}
       />
-      <KeptBanner contract={contract} />
       <RowGroup>
         <TextField
           {...bindParty('senderAddress')}
@@ -146,7 +146,7 @@ export function LetterForm({ contract }: { contract: Contract }): ReactNode {
         </RowGroup>
         <Footnote>
           {t('letter.sendingHint', {
-            date: formatDate(getLastNoticeDate(contract.details.cancelDeadline), 'long'),
+            date: formatDate(getLastNoticeDate(cancelDeadline), 'long'),
           })}
         </Footnote>
       </Section>

@@ -7,6 +7,7 @@ import { retainFiles } from '../../actions/files/attachmentFiles';
 import { useActionContext } from '../../hooks/appState';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useStoredChanges } from './useStoredChanges';
+import { useStoredPages } from './useStoredPages';
 
 interface DraftGuardProps {
   draft: Draft;
@@ -27,6 +28,7 @@ export function DraftGuard({ draft, documentId, isFinishedRef }: DraftGuardProps
 
   useDiscardGuard(isDirty || hasNewPages, isFinishedRef);
   useStoredChanges(documentId);
+  useStoredPages(draft.id, documentId);
   useEffect(() => retainFiles(context, draft.files), [context, draft.files]);
   return null;
 }

@@ -68,6 +68,7 @@ export function useReviewActions(
         origin,
         files,
         recognizedText: text === null ? null : { text, lang: textLanguage },
+        restoresDocument: draft.notices.includes('billReopened'),
       });
     } catch (error) {
       console.warn(error);

@@ -16,6 +16,9 @@ export function useStoredChanges(documentId: string): void {
   const storedValuesRef = useRef<Partial<FormValues>>(null);
 
   useEffect(() => {
+    // A period that was deleted meanwhile would otherwise be saved as a second series.
+    if (record === null && storedValuesRef.current?.intervalMonths)
+      setValue('intervalMonths', null);
     if (!record) return;
     const storedValues = toFormValues(record.document, record.series);
     const previousValues = storedValuesRef.current ?? storedValues;
