@@ -13,7 +13,14 @@ import {
   type ScheduledPeriod,
   type StoredPeriod,
 } from './billSeries';
-import { addMonths, countMonthsBetween, getLaterDate, type IsoDate } from './dates';
+import {
+  addMonths,
+  AVERAGE_DAYS_PER_MONTH,
+  countDaysBetween,
+  countMonthsBetween,
+  getLaterDate,
+  type IsoDate,
+} from './dates';
 import type { Bill } from './document';
 
 export interface Recurrence {
@@ -85,16 +92,29 @@ function changeInterval(series: BillSeries, edit: PeriodEdit): Partial<BillSerie
   };
 }
 
+/** Later due dates count from the edited bill, unless the interval was changed after it. */
+function moveDueDates(series: BillSeries, edit: PeriodEdit): Partial<BillSeries> {
+  const { periodIndex, previous, bill } = edit;
+  const { dueDate } = bill.details;
+  // Rounding ignores a move into the next month, such as from 27 June to 3 July.
+  const monthsToAnchor = Math.round(
+    countDaysBetween(previous.details.dueDate, series.anchorDate) / AVERAGE_DAYS_PER_MONTH,
+  );
+  const periodsToAnchor = series.anchorIndex - periodIndex;
+  const hasLaterIntervalChange =
+    periodsToAnchor > 0 && monthsToAnchor !== periodsToAnchor * series.intervalMonths;
+  return hasLaterIntervalChange
+    ? { anchorDate: addMonths(dueDate, monthsToAnchor) }
+    : { anchorDate: dueDate, anchorIndex: periodIndex };
+}
+
 function getScheduleChanges(series: BillSeries, edit: PeriodEdit): Partial<BillSeries> {
-  const { periodIndex, previous, bill, recurrence, appliesToLaterPeriods } = edit;
+  const { previous, bill, recurrence, appliesToLaterPeriods } = edit;
   const { dueDate } = bill.details;
   if (recurrence.intervalMonths !== series.intervalMonths) return changeInterval(series, edit);
   // An unchanged due date keeps the anchor: 28 February must not replace 31 January.
   if (!appliesToLaterPeriods || dueDate === previous.details.dueDate) return {};
-  if (periodIndex >= series.anchorIndex) return { anchorDate: dueDate, anchorIndex: periodIndex };
-  // The periods before the anchor can have had another interval, so the anchor keeps its distance.
-  const monthCount = countMonthsBetween(previous.details.dueDate, series.anchorDate);
-  return { anchorDate: addMonths(dueDate, monthCount) };
+  return moveDueDates(series, edit);
 }
 
 function getTemplateChanges(series: BillSeries, edit: PeriodEdit): Partial<BillTemplate> {

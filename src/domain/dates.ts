@@ -16,6 +16,7 @@ export const MIN_DATE: IsoDate = '1990-01-01';
 export const MAX_DATE: IsoDate = '2100-12-31';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+export const AVERAGE_DAYS_PER_MONTH = 365.25 / 12;
 const SUNDAY = 0;
 const SATURDAY = 6;
 

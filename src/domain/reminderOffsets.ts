@@ -1,7 +1,7 @@
+import { AVERAGE_DAYS_PER_MONTH } from './dates';
+
 export const MAX_OFFSET_DAYS = 365;
 export const MAX_OFFSET_COUNT = 5;
-
-const AVERAGE_DAYS_PER_MONTH = 365.25 / 12;
 
 /** Descending, which is the order in which the reminders fire. */
 export function sortOffsets(offsets: readonly number[]): number[] {

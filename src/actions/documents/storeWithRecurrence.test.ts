@@ -160,3 +160,22 @@ describe('a period that became a warranty', () => {
     expect((await loadDocument(context, 'rent_1')).type).toBe('warranty');
   });
 });
+
+test('moving an earlier period skips no month after a later one moved into the next month', async () => {
+  const context = await createFourPeriods({ dueDate: '2027-01-27' });
+  await editDocument(context, 'rent_2', { dueDate: '2027-04-03', ...AND_LATER });
+  await editDocument(context, 'rent_1', { dueDate: '2027-02-24', ...AND_LATER });
+  expect(await listPeriods(context, 'dueDate')).toEqual([
+    '2027-01-27',
+    '2027-02-24',
+    '2027-04-03',
+    '2027-04-24',
+  ]);
+});
+
+test('moving an earlier period to the 31st is not limited by a moved period in a shorter month', async () => {
+  const context = await createFourPeriods();
+  await editDocument(context, 'rent_2', { dueDate: '2027-04-06', ...AND_LATER });
+  await editDocument(context, 'rent_1', { dueDate: '2027-03-31', ...AND_LATER });
+  expect((await listPeriods(context, 'dueDate')).at(-1)).toBe('2027-05-31');
+});
