@@ -121,7 +121,7 @@ function buildContract(input: ContractInput, options: BuildOptions): Contract {
   const today = toIsoDate(options.now);
   const decisionDate = base.closedDate ?? today;
   // A cancellation can be recorded after the deadline that its notice met.
-  const noticeDate =
+  const periodLookupDate =
     previous?.outcome === 'cancelled'
       ? getEarlierDate(decisionDate, addDays(previous.cancelDeadline, -1))
       : decisionDate;
@@ -130,7 +130,7 @@ function buildContract(input: ContractInput, options: BuildOptions): Contract {
     type: 'contract',
     details: {
       ...terms,
-      ...calculateContractPeriod(terms, noticeDate),
+      ...calculateContractPeriod(terms, periodLookupDate),
       outcome: previous?.outcome ?? 'pending',
       trackedSince: today,
       keptDeadline: null,

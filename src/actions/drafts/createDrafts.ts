@@ -1,10 +1,6 @@
-import { difference } from 'es-toolkit/array/difference';
-import { union } from 'es-toolkit/array/union';
-import { unionBy } from 'es-toolkit/array/unionBy';
 import { pick } from 'es-toolkit/object/pick';
 import { nanoid } from 'nanoid';
 
-import { findOcrResult } from '../../database/ocrResults';
 import { MANUAL_ORIGIN } from '../../domain/buildDocument';
 import type { DocumentType } from '../../domain/document';
 import { createEmptyForm, toFormValues, type FormValues } from '../../domain/documentForm';
@@ -12,12 +8,10 @@ import { isOpen } from '../../domain/documentStatus';
 import { normalizePaymentCode } from '../../domain/paymentCodes';
 import { toRestored } from '../../domain/statusTransitions';
 import type { ActionContext } from '../ActionContext';
-import type { DraftFile } from '../capture/draftFiles';
-import type { PreparedFiles } from '../capture/prepareFiles';
 import { loadDocumentRecord, type DocumentRecord } from '../documents/loadDocumentRecord';
 import { loadSettings } from '../loadSettings';
 import type { Draft, DraftItem, UpdateNotice } from './Draft';
-import { toDraftFiles } from './recognizedText';
+import { loadPages } from './draftPages';
 
 async function createDraft(
   context: ActionContext,
@@ -43,14 +37,6 @@ async function createDraft(
     printedDates: [],
     textLanguage: null,
   };
-}
-
-export async function loadPages(
-  context: ActionContext,
-  { document, files }: DocumentRecord,
-): Promise<Pick<Draft, 'files' | 'textLanguage'>> {
-  const result = await context.database.runQuery((session) => findOcrResult(session, document.id));
-  return { files: toDraftFiles(files, result?.text ?? ''), textLanguage: result?.lang ?? null };
 }
 
 export function createManualDraft(context: ActionContext, type: DocumentType): Promise<Draft> {
@@ -149,23 +135,4 @@ export async function createUpdateDraft(
     items,
     notices: [...draft.notices, ...notices],
   };
-}
-
-/** Notices about the text or codes of added pages would say nothing about the form. */
-export function appendCapture(draft: Draft, { files, notices }: PreparedFiles): Draft {
-  const pdfNotices = notices.filter((notice) => notice.startsWith('pdf'));
-  return { ...draft, files: [...draft.files, ...files], notices: union(draft.notices, pdfNotices) };
-}
-
-/** Repeats in `draft` the change of its stored document from `previousUris` to `storedFiles`. */
-export function applyStoredFiles(
-  draft: Draft,
-  previousUris: readonly string[],
-  storedFiles: readonly DraftFile[],
-): Draft {
-  const getUri = ({ localUri }: DraftFile): string => localUri;
-  const removedUris = difference(previousUris, storedFiles.map(getUri));
-  const keptFiles = draft.files.filter(({ localUri }) => !removedUris.includes(localUri));
-  const addedFiles = storedFiles.filter(({ localUri }) => !previousUris.includes(localUri));
-  return { ...draft, files: unionBy(keptFiles, addedFiles, getUri) };
 }

@@ -11,7 +11,8 @@ import {
 import { CaptureError } from '../../actions/capture/CaptureError';
 import { discardDraftFiles } from '../../actions/capture/draftFiles';
 import { createCapturedDraft } from '../../actions/drafts/createCapturedDraft';
-import { appendCapture, createUpdateDraft } from '../../actions/drafts/createDrafts';
+import { createUpdateDraft } from '../../actions/drafts/createDrafts';
+import { appendCapture } from '../../actions/drafts/draftPages';
 import { useActionContext } from '../../hooks/appState';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraftActions } from '../../hooks/useDrafts';

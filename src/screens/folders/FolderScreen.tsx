@@ -71,12 +71,7 @@ const FolderList = memo(function FolderList({
       renderRow={(document) => (
         <DocumentRow
           document={document}
-          subtitle={describeIssuerAndDate(
-            locale,
-            document,
-
-            today,
-          )}
+          subtitle={describeIssuerAndDate(locale, document, today)}
           status={describeStatus(locale, document, today)}
           terms={terms}
           actions={getSwipeActions(document, getGroup(document))}

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { DocumentRecord } from '../../actions/documents/loadDocumentRecord';
-import { applyStoredFiles, loadPages } from '../../actions/drafts/createDrafts';
+import { applyStoredFiles, loadPages } from '../../actions/drafts/draftPages';
 import { useErrorReporting } from '../../components/overlays/useErrorReporting';
 import { useActionContext } from '../../hooks/appState';
 import { useDocumentRecord } from '../../hooks/documentQueries';

@@ -31,12 +31,7 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }):
       renderRow={({ document, excerpt }) => (
         <DocumentRow
           document={document}
-          subtitle={describeIssuerAndDate(
-            locale,
-            document,
-
-            today,
-          )}
+          subtitle={describeIssuerAndDate(locale, document, today)}
           status={describeStatus(locale, document, today)}
           terms={terms}
           excerpt={excerpt}
